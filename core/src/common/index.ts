@@ -1,0 +1,4 @@
+export * from './geo';
+export * from './math';
+export * from './time';
+export * from './units';

@@ -1,0 +1,5 @@
+export * from './details';
+export * from './limits';
+export * from './packedDetails';
+export * from './session';
+export * from './totals';

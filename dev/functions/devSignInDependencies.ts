@@ -1,0 +1,5 @@
+import type { SignInDependencies } from '@alun/functions/src/signIn/dependencies';
+
+export function createDevSignInDependencies(): SignInDependencies {
+  return { smsSender: null };
+}

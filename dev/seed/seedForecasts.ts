@@ -1,0 +1,3 @@
+import type { BaseContext } from '@alun/functions/src/shared/context';
+
+export async function seedForecasts(_context: BaseContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Operation } from '../shared/operation';
+
+export const billingOperations: Operation[] = [];

@@ -1,0 +1,51 @@
+import { FUNCTIONS_REGION, type CallableName } from '@alun/core';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { accountOperations } from './account/operations';
+import { billingOperations } from './billing/operations';
+import { forecastOperations } from './forecast/operations';
+import { refreshForecasts } from './forecast/refreshForecasts';
+import { createCallable, type Callable } from './shared/callable';
+import type { BaseContext, ServerDependencies } from './shared/context';
+import { signInOperations } from './signIn/operations';
+import { syncOperations } from './sync/operations';
+
+type CloudFunctions = Record<CallableName, Callable> & { refreshForecast: ScheduleFunction };
+
+export function createFunctions(dependencies: ServerDependencies): CloudFunctions {
+  const app = initializeApp();
+  const context: BaseContext = {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    clock: dependencies.clock,
+  };
+  return {
+    account: createCallable(accountOperations, () => context),
+    billing: createCallable(billingOperations, () => ({
+      ...context,
+      ...dependencies.createBillingDependencies(context),
+    })),
+    forecast: createCallable(forecastOperations, () => context),
+    signIn: createCallable(
+      signInOperations,
+      () => ({ ...context, ...dependencies.createSignInDependencies(context) }),
+      { secrets: dependencies.signInSecretNames },
+    ),
+    sync: createCallable(syncOperations, () => context),
+    refreshForecast: onSchedule(
+      {
+        schedule: '0 */3 * * *',
+        timeZone: 'UTC',
+        region: FUNCTIONS_REGION,
+        memory: '1GiB',
+        timeoutSeconds: 540,
+        retryCount: 2,
+      },
+      async () => {
+        await refreshForecasts(context);
+      },
+    ),
+  };
+}

@@ -1,1 +1,4 @@
+export * from './bundledSpots';
+export * from './localTime';
+export * from './searchSpots';
 export * from './spot';

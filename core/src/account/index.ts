@@ -1,3 +1,4 @@
 export * from './plan';
 export * from './settings';
 export * from './user';
+export * from './favourites';

@@ -91,3 +91,7 @@ export function unpackDetails({ rides, track, strokes, paddlingS }: PackedDetail
     paddlingS,
   };
 }
+
+export function countPackedStrokes({ strokes }: PackedDetails): number | null {
+  return strokes === null ? null : countEncodedRows(strokes, STROKE_LAYOUT);
+}

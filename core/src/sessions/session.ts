@@ -58,6 +58,8 @@ export const sessionSchema = sessionTotalsSchema
   .extend({
     ...recordedFields,
     source: z.enum(SESSION_SOURCES),
+    /** When a phone first stored the session. A track erasure covers sessions created before it. */
+    createdAt: timestampSchema,
     /** Copied from the spot, so the session keeps it after the spot is deactivated. */
     spotName: z.string().max(MAX_SPOT_NAME_LENGTH).nullable(),
     /** The spot's time zone, or the phone's when the session has no spot. */
@@ -67,7 +69,7 @@ export const sessionSchema = sessionTotalsSchema
     conditionsSnapshot: forecastHourSchema.nullable(),
     rating: starRatingSchema.nullable(),
     note: noteSchema.nullable(),
-    /** Last-write-wins timestamp of `rating` and `note`. */
+    /** Last-write-wins timestamp of `rating` and `note`; 0 until their first edit. */
     updatedAt: timestampSchema,
     corrections: z.array(rideCorrectionSchema).max(MAX_RIDE_COUNT),
     /** Last-write-wins timestamp of `corrections`, the totals and the spot. */
@@ -75,3 +77,7 @@ export const sessionSchema = sessionTotalsSchema
   })
   .refine(hasValidDuration, DURATION_ERROR);
 export type Session = z.infer<typeof sessionSchema>;
+
+export function hasReview({ rating, note }: Pick<Session, 'rating' | 'note'>): boolean {
+  return rating !== null || note !== null;
+}

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import {
   ApiError,
+  computeSha256,
   entitlementSchema,
   FREE_ENTITLEMENT,
   getEffectivePlan,
@@ -8,7 +8,12 @@ import {
   type Plan,
   type User,
 } from '@alun/core';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { BaseContext } from './context';
 import type { Caller } from './operation';
 
@@ -21,29 +26,31 @@ export function getDeletionMarkerReference(
   firestore: Firestore,
   userId: string,
 ): DocumentReference {
-  return firestore
-    .collection('accountDeletions')
-    .doc(createHash('sha256').update(userId).digest('hex'));
+  return firestore.collection('accountDeletions').doc(computeSha256(userId));
 }
 
 /**
  * Reads the caller's user document, or the initial one when none is stored (`isStored` false).
  * Every transaction that writes user data calls this first: reading the deletion marker in the
- * same transaction is what stops a late write from outliving the account.
+ * same transaction is what stops a late write from outliving the account. `references` are read in
+ * the same round trip and returned as `snapshots`.
  */
 export async function readUserForWrite(
   { firestore, clock }: BaseContext,
   transaction: Transaction,
   { userId, email }: Pick<Caller, 'userId' | 'email'>,
-): Promise<{ user: User; isStored: boolean }> {
-  const [snapshot, deletionMarker] = await transaction.getAll(
+  ...references: DocumentReference[]
+): Promise<{ user: User; isStored: boolean; snapshots: DocumentSnapshot[] }> {
+  const [snapshot, deletionMarker, ...snapshots] = await transaction.getAll(
     getUserReference(firestore, userId),
     getDeletionMarkerReference(firestore, userId),
+    ...references,
   );
   if (deletionMarker?.exists) {
     throw new ApiError('unauthenticated', 'accountDeleted', 'the account has a deletion marker');
   }
-  if (snapshot?.exists) return { user: userSchema.parse(snapshot.data()), isStored: true };
+  if (snapshot?.exists)
+    return { user: userSchema.parse(snapshot.data()), isStored: true, snapshots };
   return {
     user: {
       schemaVersion: 1,
@@ -53,6 +60,7 @@ export async function readUserForWrite(
       ...FREE_ENTITLEMENT,
     },
     isStored: false,
+    snapshots,
   };
 }
 

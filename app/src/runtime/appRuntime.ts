@@ -1,0 +1,61 @@
+import { ApiError, getErrorReason } from '@alun/core';
+import type { QueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged, signOut, type Auth } from 'firebase/auth';
+import type { Transport } from '@/api/apiClient';
+import { createFirebaseTransport } from '@/api/firebaseTransport';
+import type { AppServices } from '@/services/appServices';
+import { openAccountManager, type AccountManager } from './accountManager';
+import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createQueryClient } from './queryClient';
+
+export interface AppRuntime extends AccountManager {
+  services: AppServices;
+  queryClient: QueryClient;
+  notices: NoticeStore;
+}
+
+/** Signs out when the server reports that the sign-in was revoked or the user deleted. */
+async function handleRejectedToken(auth: Auth, reason: string | null): Promise<void> {
+  if (reason === 'tokenRejected') await signOut(auth);
+  // The user still exists while a deletion is in progress; reload() signs out once it is gone.
+  else if (reason === 'accountDeleted') await auth.currentUser?.reload();
+}
+
+function createTransport({ firebase: { auth, functions }, connectivity }: AppServices): Transport {
+  const sendRequest = createFirebaseTransport(functions);
+  return async (callable, envelope, timeoutMs) => {
+    if (!connectivity.getState().isOnline)
+      throw new ApiError('unavailable', 'offline', 'the device has no connection');
+    try {
+      return await sendRequest(callable, envelope, timeoutMs);
+    } catch (error) {
+      if (auth.currentUser?.uid === envelope.expectedUserId) {
+        handleRejectedToken(auth, getErrorReason(error)).catch(() => undefined);
+      }
+      throw error;
+    }
+  };
+}
+
+async function createRuntime(services: AppServices): Promise<AppRuntime> {
+  const { connectivity, firebase } = services;
+  const manager = await openAccountManager({ ...services, transport: createTransport(services) });
+  const notices = createNoticeStore();
+
+  const queryClient = createQueryClient(manager, connectivity);
+  onAuthStateChanged(firebase.auth, (user) => {
+    manager.activateAccount(user?.uid ?? null).catch(notices.showError);
+  });
+  void manager.activeAccount.getState().resumeTasks();
+  return { ...manager, services, queryClient, notices };
+}
+
+const runtimes = new WeakMap<AppServices, Promise<AppRuntime>>();
+
+/** Returns the one runtime of `services`. After a failure, the next call tries again. */
+export function getRuntime(services: AppServices): Promise<AppRuntime> {
+  const runtime = runtimes.get(services) ?? createRuntime(services);
+  runtimes.set(services, runtime);
+  runtime.catch(() => runtimes.delete(services));
+  return runtime;
+}

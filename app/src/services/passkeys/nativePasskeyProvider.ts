@@ -1,0 +1,5 @@
+import type { PasskeyProvider } from './passkeyProvider';
+
+export function createNativePasskeyProvider(): PasskeyProvider | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { WatchLink } from './watchLink';
+
+export function createNativeWatchLink(): WatchLink | null {
+  return null;
+}

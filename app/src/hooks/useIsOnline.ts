@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useServices } from './useRuntime';
+
+export function useIsOnline(): boolean {
+  return useStore(useServices().connectivity, ({ isOnline }) => isOnline);
+}

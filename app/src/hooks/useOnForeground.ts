@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time the app returns to the foreground. Keep its identity stable. */
+export function useOnForeground(listener: () => unknown): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && listener(),
+    );
+    return () => subscription.remove();
+  }, [listener]);
+}

@@ -1,0 +1,16 @@
+export { accountData } from './accountData';
+export { billing } from './billing';
+export { common } from './common';
+export { favourites } from './favourites';
+export { fileImport } from './fileImport';
+export { forecast } from './forecast';
+export { home } from './home';
+export { legal } from './legal';
+export { map } from './map';
+export { onboarding } from './onboarding';
+export { profile } from './profile';
+export { sessions } from './sessions';
+export { signIn } from './signIn';
+export { stats } from './stats';
+export { watch } from './watch';
+export { waterTemperature } from './waterTemperature';

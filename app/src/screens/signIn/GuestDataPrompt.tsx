@@ -1,0 +1,3 @@
+export function GuestDataPrompt(): null {
+  return null;
+}

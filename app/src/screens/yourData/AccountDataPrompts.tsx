@@ -1,0 +1,3 @@
+export function AccountDataPrompts(): null {
+  return null;
+}

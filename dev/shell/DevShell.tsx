@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Glyph } from '@/components/Glyph';
+import { useLaunch } from '@/hooks/useLaunch';
+import type { AppServices } from '@/services/appServices';
+import { colors, radii, sizes, space } from '@/theme';
+import { BillingPanel } from '../billing';
+import { SignInPanel } from '../signIn';
+import { WatchPanel } from '../watch';
+import { DevicePanel } from './DevicePanel';
+
+type Props = { services: AppServices; children: ReactNode };
+
+const PHONE_WIDTH = 390;
+const PHONE_HEIGHT = 844;
+const PHONE_RADIUS = 36;
+const PANEL_WIDTH = 320;
+const TOGGLE_WIDTH = 18;
+
+/** Frames the app as a phone, with the watch simulator and the dev controls beside it. */
+export function DevShell({ services, children }: Props): ReactElement {
+  const runtime = useLaunch(services);
+  const { width } = useWindowDimensions();
+  const [isOverlayOpen, setIsOverlayOpen] = useState(false);
+  const panelCount = Math.min(2, Math.max(0, Math.floor((width - PHONE_WIDTH) / PANEL_WIDTH)));
+  const watchPanel = runtime && <WatchPanel runtime={runtime} />;
+  return (
+    <View style={styles.window}>
+      {panelCount === 2 && (
+        <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+          {watchPanel}
+        </ScrollView>
+      )}
+      <View testID="phone" style={panelCount === 0 ? styles.fullScreen : styles.phoneFrame}>
+        {children}
+      </View>
+      {runtime && (panelCount > 0 || isOverlayOpen) && (
+        <ScrollView
+          testID="dev-controls"
+          style={panelCount === 0 ? styles.overlay : styles.panel}
+          contentContainerStyle={styles.panelContent}
+        >
+          {panelCount < 2 && watchPanel}
+          <SignInPanel runtime={runtime} />
+          <BillingPanel />
+          <DevicePanel />
+        </ScrollView>
+      )}
+      {runtime && panelCount === 0 && (
+        <Pressable
+          testID="dev-toggle"
+          role="button"
+          aria-label="Dev controls"
+          aria-expanded={isOverlayOpen}
+          onPress={() => setIsOverlayOpen(!isOverlayOpen)}
+          style={styles.toggle}
+        >
+          <Glyph name={isOverlayOpen ? 'close' : 'watch'} size={sizes.iconSmall} />
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: colors.panel,
+  },
+  fullScreen: { flex: 1, overflow: 'hidden' },
+  phoneFrame: {
+    width: PHONE_WIDTH,
+    height: PHONE_HEIGHT,
+    maxHeight: '96%',
+    alignSelf: 'center',
+    overflow: 'hidden',
+    boxSizing: 'content-box',
+    borderColor: colors.borderStrong,
+    borderRadius: PHONE_RADIUS,
+    borderWidth: sizes.hairline,
+  },
+  panel: { width: PANEL_WIDTH, flexGrow: 0 },
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
+  panelContent: { gap: space.md, padding: space.edge },
+  // Narrower than the screen's edge padding, so it covers no content.
+  toggle: {
+    position: 'absolute',
+    top: '45%',
+    right: 0,
+    width: TOGGLE_WIDTH,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+    borderTopLeftRadius: radii.control,
+    borderBottomLeftRadius: radii.control,
+  },
+});

@@ -1,0 +1,6 @@
+import { colors } from './colors';
+
+export const sessionColors = {
+  star: colors.warning,
+  emptyStar: colors.borderStrong,
+} as const;

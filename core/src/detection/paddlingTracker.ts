@@ -1,12 +1,10 @@
 import { KMH_PER_MPS, roundTo } from '../common';
 import type { PaddleStroke, SessionDetails } from '../sessions';
 import type { Fix } from './fixFilter';
-import { MAX_SAMPLE_GAP_S, RIDE_START_SPEED_KMH } from './parameters';
+import { MAX_SAMPLE_GAP_S, MIN_PADDLING_SPEED_KMH, RIDE_START_SPEED_KMH } from './parameters';
 import type { MotionSample } from './samples';
 import { StrokeCounter } from './strokeCounter';
 
-/** Without motion data, slower movement is taken as drift. */
-const MIN_PADDLING_SPEED_KMH = 2.5;
 /** A longer pause between strokes is a rest. */
 const MAX_STROKE_PERIOD_S = 4;
 /** The duration of the first stroke after a rest, which has no previous stroke to measure from. */
@@ -22,6 +20,7 @@ export class PaddlingTracker {
   private strokeTimeS = -Infinity;
   private suppressedUntilS = -Infinity;
   private strokingS = 0;
+  /** The estimate of paddling time from speed alone, for a recording without motion data. */
   private movingS = 0;
 
   get strokeCount(): number {

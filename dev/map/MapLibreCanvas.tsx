@@ -1,0 +1,154 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './mapLibre.css';
+import { Map as MapLibreMap, ScaleControl, type GeoJSONSource } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Typography } from '@/components/Typography';
+import {
+  CAMERA_ANIMATION_MS,
+  createMarkerShape,
+  DEFAULT_PADDING,
+  EMPTY_COLLECTION,
+  MARKER_SOURCE_ID,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  TRACK_SOURCE_ID,
+} from '@/services/map/mapLayers';
+import type { MapViewProps } from '@/services/map/mapView';
+import { colors, fonts, space, textStyles } from '@/theme';
+import { COASTLINE_ATTRIBUTION, COASTLINE_STYLE } from './coastlineStyle';
+
+const CONTAINER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  isolation: 'isolate',
+  color: colors.textSecondary,
+  fontFamily: fonts.semibold,
+} as const;
+
+export function MapLibreCanvas({
+  accessibilityLabel,
+  bounds,
+  padding = DEFAULT_PADDING,
+  isInteractive,
+  tracks = EMPTY_COLLECTION,
+  marker,
+  showsScale,
+  scaleUnits = 'metric',
+  bottomInset = 0,
+  onCameraChange,
+}: MapViewProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const hasUserMovedRef = useRef(false);
+  const hasFittedRef = useRef(false);
+  // Null until the style has loaded, which the sources require.
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+
+  const fitCamera = useEffectEvent((target: MapLibreMap, duration: number) => {
+    hasUserMovedRef.current = false;
+    target.fitBounds([bounds.west, bounds.south, bounds.east, bounds.north], {
+      padding,
+      duration,
+      linear: true,
+    });
+  });
+  const reportCamera = useEffectEvent((target: MapLibreMap) => {
+    const { clientWidth, clientHeight } = target.getContainer();
+    // A screen under the current one measures 0.
+    if (clientWidth === 0) return;
+    const { lng: lon, lat } = target.unproject([
+      (clientWidth + padding.left - padding.right) / 2,
+      (clientHeight + padding.top - padding.bottom) / 2,
+    ]);
+    onCameraChange?.({ center: { lat, lon }, zoom: target.getZoom() });
+  });
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (container === null) return undefined;
+    const instance = new MapLibreMap({
+      container,
+      style: COASTLINE_STYLE,
+      interactive: isInteractive,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      trackResize: false,
+    });
+    instance.touchZoomRotate.disableRotation();
+    instance.keyboard.disableRotation();
+    instance.on('style.load', () => setMap(instance));
+    instance.on('move', ({ originalEvent }) => {
+      if (originalEvent) hasUserMovedRef.current = true;
+      reportCamera(instance);
+    });
+    const observer = new ResizeObserver(() => {
+      if (container.clientWidth === 0) return;
+      instance.resize();
+      if (!hasUserMovedRef.current) fitCamera(instance, 0);
+    });
+    observer.observe(container);
+    return () => {
+      observer.disconnect();
+      setMap(null);
+      // Releases the WebGL context, of which a page may hold only about 16.
+      instance.remove();
+    };
+  }, [isInteractive]);
+
+  useEffect(() => {
+    if (map !== null) fitCamera(map, hasFittedRef.current ? CAMERA_ANIMATION_MS : 0);
+    hasFittedRef.current = map !== null;
+  }, [map, bounds]);
+
+  useEffect(() => {
+    map?.getCanvas().setAttribute('aria-label', accessibilityLabel);
+  }, [map, accessibilityLabel]);
+
+  useEffect(() => {
+    map?.getSource<GeoJSONSource>(TRACK_SOURCE_ID)?.setData(tracks);
+  }, [map, tracks]);
+
+  useEffect(() => {
+    const drawMarker = (): void => {
+      const shape = createMarkerShape(marker?.getState() ?? null);
+      map?.getSource<GeoJSONSource>(MARKER_SOURCE_ID)?.setData(shape);
+    };
+    drawMarker();
+    return marker?.subscribe(drawMarker);
+  }, [map, marker]);
+
+  useEffect(() => {
+    if (map === null || !showsScale) return undefined;
+    const control = new ScaleControl({ unit: scaleUnits });
+    map.addControl(control, 'top-left');
+    return () => {
+      if (map.hasControl(control)) map.removeControl(control);
+    };
+  }, [map, showsScale, scaleUnits]);
+
+  return (
+    <View style={styles.map}>
+      <div ref={containerRef} style={CONTAINER_STYLE} />
+      <Typography
+        variant="small"
+        color="textSecondary"
+        style={[styles.attribution, { bottom: bottomInset + space.xxs }]}
+      >
+        {COASTLINE_ATTRIBUTION}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, backgroundColor: colors.mapWater },
+  attribution: {
+    position: 'absolute',
+    right: space.md,
+    fontSize: textStyles.tabLabel.fontSize,
+    pointerEvents: 'none',
+  },
+});

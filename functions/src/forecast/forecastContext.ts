@@ -1,0 +1,4 @@
+import type { BaseContext } from '../shared/context';
+
+/** The operator commands share this code and have no Auth client. */
+export type ForecastContext = Pick<BaseContext, 'firestore' | 'clock'>;

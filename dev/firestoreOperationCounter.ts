@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import {
-  AggregateQuery,
   CollectionReference,
   Firestore,
   Query,
@@ -22,7 +21,6 @@ type Method = (this: unknown, ...args: unknown[]) => unknown;
 const READ_METHODS: [object, string][] = [
   [Firestore.prototype, 'getAll'],
   [Query.prototype, 'get'],
-  [AggregateQuery.prototype, 'get'],
   [CollectionReference.prototype, 'listDocuments'],
   [Transaction.prototype, 'get'],
   [Transaction.prototype, 'getAll'],
@@ -31,8 +29,9 @@ const READ_METHODS: [object, string][] = [
 const WRITE_METHOD_NAMES = ['create', 'set', 'update', 'delete'];
 
 function getOwner(value: unknown): unknown {
-  if (value instanceof AggregateQuery) return value.query.firestore;
-  return value instanceof Object && 'firestore' in value ? value.firestore : value;
+  if (!(value instanceof Object)) return value;
+  if ('query' in value) return getOwner(value.query);
+  return 'firestore' in value ? value.firestore : value;
 }
 
 /** Firestore bills one read for a missing document, and for a query without results. */
@@ -65,7 +64,9 @@ export async function countFirestoreOperations<Result>(
     restoreCallbacks.push(() => Reflect.set(prototype, name, original));
   };
 
-  for (const [prototype, name] of READ_METHODS) {
+  // firebase-admin does not export the AggregateQuery class.
+  const aggregatePrototype: object = Object.getPrototypeOf(firestore.collection('any').count());
+  for (const [prototype, name] of [...READ_METHODS, [aggregatePrototype, 'get'] as const]) {
     observeMethod(prototype, name, async (request) => {
       const result = await request;
       counts.readCount += countBilledReads(result);

@@ -1,7 +1,6 @@
 import { warn } from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
 import {
-  decodeForecastHour,
   getMapSummaryContract,
   getPastConditionsContract,
   getSpotForecastContract,

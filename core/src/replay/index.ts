@@ -1,1 +1,3 @@
-export {};
+export * from './rideSampler';
+export * from './speedSegments';
+export * from './trackViewport';

@@ -1,1 +1,3 @@
-export {};
+export * from './periodTotals';
+export * from './sessionInsights';
+export * from './statsPeriods';

@@ -1,0 +1,73 @@
+import { SECOND_MS, sumValues } from '../common';
+import type { ExclusionReason, PaddleStroke, RidePartition, Session } from '../sessions';
+
+export function getSessionDurationS({
+  startedAt,
+  endedAt,
+}: Pick<Session, 'startedAt' | 'endedAt'>): number {
+  return (endedAt - startedAt) / SECOND_MS;
+}
+
+export type SurfActivity = 'riding' | 'paddling' | 'waiting' | 'transport';
+
+/**
+ * Divides `durationS` between the activities, in seconds. `paddlingS` covers time outside rides
+ * only, so rides excluded as paddling are added to it. Waiting is the remainder.
+ */
+export function computeActivityDurations(
+  durationS: number,
+  paddlingS: number,
+  { waves, excludedRides }: RidePartition,
+): Record<SurfActivity, number> {
+  const sumDurations = (rides: RidePartition['waves']): number =>
+    sumValues(rides.map(({ ride }) => ride.durationS));
+  const sumExcluded = (reason: ExclusionReason): number =>
+    sumDurations(excludedRides.filter(({ exclusionReason }) => exclusionReason === reason));
+  const riding = sumDurations(waves);
+  const transport = sumExcluded('transport');
+  const remainingS = Math.max(0, durationS - riding - transport);
+  const paddling = Math.min(remainingS, paddlingS + sumExcluded('paddling'));
+  return { riding, paddling, waiting: remainingS - paddling, transport };
+}
+
+export interface StrokeSummary {
+  strokeCount: number;
+  distanceM: number;
+  /** Null when `strokeCount` is 0. */
+  distancePerStrokeM: number | null;
+}
+
+export function summarizeStrokes(strokes: readonly PaddleStroke[]): StrokeSummary {
+  const distanceM = sumValues(strokes.map((stroke) => stroke.distanceM));
+  return {
+    strokeCount: strokes.length,
+    distanceM,
+    distancePerStrokeM: strokes.length === 0 ? null : distanceM / strokes.length,
+  };
+}
+
+export const WAVE_HIGHLIGHTS = ['longest', 'fastest'] as const;
+export type WaveHighlight = (typeof WAVE_HIGHLIGHTS)[number];
+
+export type NumberedWave = RidePartition['waves'][number] & {
+  /** Counts from 1, over counted waves only. */
+  waveNumber: number;
+  highlights: WaveHighlight[];
+};
+
+function findMaxIndex(values: readonly number[]): number {
+  return values.indexOf(Math.max(...values));
+}
+
+/** Numbers the waves and marks the longest and the fastest. The earlier wave wins a tie. */
+export function numberWaves(waves: RidePartition['waves']): NumberedWave[] {
+  const highlightIndexes: Record<WaveHighlight, number> = {
+    longest: findMaxIndex(waves.map(({ ride }) => ride.durationS)),
+    fastest: findMaxIndex(waves.map(({ ride }) => ride.topSpeedKmh)),
+  };
+  return waves.map((wave, index) => ({
+    ...wave,
+    waveNumber: index + 1,
+    highlights: WAVE_HIGHLIGHTS.filter((highlight) => highlightIndexes[highlight] === index),
+  }));
+}

@@ -5,7 +5,7 @@ import type { AppRuntime } from '@/runtime/appRuntime';
 import { addFavourite } from '@/storage/favourites';
 import { readAllSessions } from '@/storage/sessions/readSessions';
 import { saveSession } from '@/storage/sessions/saveSession';
-import { billingControls } from './billing';
+import { browserBilling } from './billing';
 import { deviceFaults } from './fakes/deviceFaults';
 import { healthState } from './fakes/fakeHealthStore';
 import { locationState } from './fakes/fakeLocation';
@@ -23,7 +23,7 @@ export function installAutomation(runtime: AppRuntime): void {
     deviceFaults,
     health: healthState,
     location: locationState,
-    billing: billingControls,
+    billing: browserBilling,
     watch: watchControls,
     async signIn(email: string, password: string): Promise<void> {
       const { user } = await signInWithEmailAndPassword(

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useEntitlementSync } from './billing/useEntitlementSync';
+import { useRenewalCheck } from './billing/useRenewalCheck';
 import { useForecastPrefetch } from './forecast/useForecastPrefetch';
 import { useOnForeground } from './useOnForeground';
 import { useAccount } from './useRuntime';
@@ -9,8 +9,9 @@ import { useWatchSync } from './watch/useWatchSync';
 
 /** The work that continues whichever screen is open. */
 export function useBackgroundTasks(): void {
-  useOnForeground(useAccount().resumeTasks);
-  useEntitlementSync();
+  const { resumeTasks } = useAccount();
+  useOnForeground(resumeTasks);
+  useRenewalCheck();
   useForecastPrefetch();
   useWatchSync();
   useEffect(() => {

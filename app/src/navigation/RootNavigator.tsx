@@ -1,7 +1,8 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Linking } from 'react-native';
 import { CrashView } from '@/components/CrashView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { useDevicePreferences } from '@/hooks/useDevicePreferences';
@@ -24,7 +25,7 @@ import { DataCategoryScreen } from '@/screens/yourData/DataCategoryScreen';
 import { DeleteAccountScreen } from '@/screens/yourData/DeleteAccountScreen';
 import { YourDataScreen } from '@/screens/yourData/YourDataScreen';
 import { colors } from '@/theme';
-import { navigationRef } from './navigationRef';
+import { navigationRef, openAppLink } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -68,9 +69,14 @@ function renderScreen({
 
 export function RootNavigator({ children }: Props): ReactElement {
   const { hasCompletedOnboarding } = useDevicePreferences();
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => openAppLink(url));
+    return () => subscription.remove();
+  }, []);
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => void Linking.getInitialURL().then(openAppLink)}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
     >

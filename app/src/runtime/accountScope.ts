@@ -1,9 +1,11 @@
 import { createApiClient, type Transport } from '@/api/apiClient';
+import type { Billing } from '@/services/billing/billing';
 import type { Connectivity } from '@/services/connectivity/connectivity';
 import type { HealthStore } from '@/services/health/healthStore';
 import type { AccountStorage } from '@/storage/accountStorage';
 import { applyPendingErasures } from '@/storage/sessions/erasure';
 import { fillConditions } from '@/sync/fillConditions';
+import { createPurchaseSync, type PurchaseSync } from '@/sync/purchases';
 import { createRetryingTask, type RetryingTask } from '@/sync/retryingTask';
 import { runAllSteps } from '@/sync/runAllSteps';
 import { hasPendingChanges, syncAccount } from '@/sync/syncAccount';
@@ -18,6 +20,8 @@ export interface AccountScope extends SyncContext {
   queryKey: string;
   /** Aborts when another account becomes active. */
   signal: AbortSignal;
+  purchases: PurchaseSync;
+  entitlementTask: RetryingTask;
   syncTask: RetryingTask;
   /** Runs every background task now: at launch, on reconnect and on foreground. */
   resumeTasks(): Promise<void>;
@@ -26,28 +30,43 @@ export interface AccountScope extends SyncContext {
 
 export interface ScopeDependencies {
   transport: Transport;
+  billing: Billing | null;
   connectivity: Connectivity;
   health: HealthStore;
 }
 
 export function createAccountScope(
   storage: AccountStorage,
-  { transport, connectivity, health }: ScopeDependencies,
+  { transport, billing, connectivity, health }: ScopeDependencies,
 ): AccountScope {
   const { userId, sessions } = storage;
   const controller = new AbortController();
   const { signal } = controller;
   const context: SyncContext = { storage, api: createApiClient(transport, userId, signal) };
 
+  const purchases = createPurchaseSync(context, billing);
+  const canReachAccount = (): boolean => userId !== null && connectivity.getState().isOnline;
+
+  const entitlementTask = createRetryingTask({
+    signal,
+    hasPendingWork: () => {
+      const { pendingReceipts, isPurchaseInProgress } = storage.billing.getState();
+      return pendingReceipts.length > 0 || isPurchaseInProgress;
+    },
+    runTask: async () => {
+      if (canReachAccount()) await purchases.refreshEntitlement();
+    },
+  });
   const syncTask = createRetryingTask({
     signal,
     hasPendingWork: () => userId !== null && hasPendingChanges(storage),
     runTask: async () => {
-      if (userId !== null && connectivity.getState().isOnline) await syncAccount(context);
+      if (canReachAccount()) await syncAccount(context);
     },
   });
   // Separate tasks, so a stalled upload delays neither the health store nor cached conditions.
   const tasks = [
+    entitlementTask,
     syncTask,
     createRetryingTask({
       signal,
@@ -70,6 +89,7 @@ export function createAccountScope(
     ...[sessions.revision, storage.settings, storage.favourites, storage.sync].map((store) =>
       store.subscribe(notifyTasks),
     ),
+    billing?.onEntitlementChange(() => void entitlementTask.runNow()),
     storage.profile.subscribe(() => void syncTask.runNow()),
     connectivity.subscribe(
       ({ isOnline }, previous) => isOnline && !previous.isOnline && void resumeTasks(),
@@ -81,11 +101,13 @@ export function createAccountScope(
     userId,
     queryKey: `account:${userId ?? 'guest'}`,
     signal,
+    purchases,
+    entitlementTask,
     syncTask,
     resumeTasks,
     closeScope: () => {
       controller.abort();
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribers.forEach((unsubscribe) => unsubscribe?.());
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   favouriteOperationSchema,
   favouriteSchema,
   FREE_ENTITLEMENT,
+  purchaseSchema,
   syncCursorSchema,
   syncedSettingsSchema,
   timestampSchema,
@@ -67,4 +68,19 @@ export const INITIAL_SYNC_RECORD: SyncRecord = {
   pendingErasures: [],
   appliedErasureCutoffs: { tracks: 0, reviews: 0 },
   minTimestamp: 0,
+};
+
+export const billingRecordSchema = z.object({
+  /** The server's purchase history, newest first. */
+  purchases: z.array(purchaseSchema),
+  /** Receipts that the server has not recorded yet. */
+  pendingReceipts: z.array(z.string()),
+  /** Still true at launch when the app was killed while the store's sheet was open. */
+  isPurchaseInProgress: z.boolean(),
+});
+export type BillingRecord = z.infer<typeof billingRecordSchema>;
+export const INITIAL_BILLING_RECORD: BillingRecord = {
+  purchases: [],
+  pendingReceipts: [],
+  isPurchaseInProgress: false,
 };

@@ -1,13 +1,16 @@
 import type { Clock, Settings } from '@alun/core';
 import type { KeyValueStore } from '@/services/keyValueStore';
 import {
+  billingRecordSchema,
   favouritesRecordSchema,
+  INITIAL_BILLING_RECORD,
   INITIAL_FAVOURITES,
   INITIAL_PROFILE,
   INITIAL_SYNC_RECORD,
   profileRecordSchema,
   settingsRecordSchema,
   syncRecordSchema,
+  type BillingRecord,
   type FavouritesRecord,
   type ProfileRecord,
   type SettingsRecord,
@@ -25,6 +28,7 @@ export interface AccountStorage {
   clock: Clock;
   records: RecordStore;
   profile: PersistedStore<ProfileRecord>;
+  billing: PersistedStore<BillingRecord>;
   settings: PersistedStore<SettingsRecord>;
   favourites: PersistedStore<FavouritesRecord>;
   sync: PersistedStore<SyncRecord>;
@@ -53,8 +57,9 @@ export async function openAccountStorage({
     userId === null ? 'alun/guest/' : `${USER_KEY_PREFIX}${encodeURIComponent(userId)}/`;
   const records = new RecordStore(store, prefix, keys);
   const sessions = new SessionTable(records);
-  const [profile, settings, favourites, sync] = await Promise.all([
+  const [profile, billing, settings, favourites, sync] = await Promise.all([
     openPersistedStore(records, 'profile', profileRecordSchema, INITIAL_PROFILE),
+    openPersistedStore(records, 'billing', billingRecordSchema, INITIAL_BILLING_RECORD),
     openPersistedStore(records, 'settings', settingsRecordSchema, {
       settings: { ...initialSettings, updatedAt: 0 },
       isUploadPending: true,
@@ -67,7 +72,7 @@ export async function openAccountStorage({
     // Leftovers are invisible, so a failure to remove them must not stop the launch.
     sessions.removeOrphans().catch(() => undefined),
   ]);
-  return { userId, clock, records, profile, settings, favourites, sync, sessions };
+  return { userId, clock, records, profile, billing, settings, favourites, sync, sessions };
 }
 
 /** A timestamp that supersedes `previousTimestamp` and every erasure, even on a slow clock. */

@@ -1,6 +1,42 @@
 import type { ReactElement } from 'react';
-import { ScreenLayout } from '@/components/ScreenLayout';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { MessageView } from '@/components/MessageView';
+import { PillButton } from '@/components/PillButton';
+import { Typography } from '@/components/Typography';
+import { usePlanSummary } from '@/hooks/billing/usePlanSummary';
+import { usePlan } from '@/hooks/usePlan';
+import { useServices } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { OfferSelection } from './OfferSelection';
+import { PaywallLayout } from './PaywallLayout';
 
-export function PaywallScreen(): ReactElement {
-  return <ScreenLayout title="Paywall">{null}</ScreenLayout>;
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation('billing');
+  const { billing } = useServices();
+  const { plan } = usePlan();
+  const summary = usePlanSummary();
+  if (plan === 'pro') {
+    return (
+      <PaywallLayout footer={<PillButton label={t('done')} onPress={navigation.goBack} />}>
+        <MessageView
+          icon="check-decagram-outline"
+          title={t('active')}
+          message={summary ?? undefined}
+        >
+          <Typography variant="small" color="textSecondary" isCentered>
+            {t('manageHint')}
+          </Typography>
+        </MessageView>
+      </PaywallLayout>
+    );
+  }
+  if (billing === null) {
+    return (
+      <PaywallLayout>
+        <Banner message={t('unavailable')} />
+      </PaywallLayout>
+    );
+  }
+  return <OfferSelection />;
 }

@@ -24,6 +24,7 @@ export interface Fix extends Position {
   timeS: number;
   intervalS: number;
   stepM: Vector;
+  velocityKmh: Vector;
   hasDeviceSpeed: boolean;
   /** The device's speed, or else the speed of `stepM`. */
   speedKmh: number;
@@ -57,6 +58,7 @@ export class FixFilter {
   private measureMovement(fix: Fix, previous: Fix): void {
     while (fix.timeS - (this.window[1] ?? fix).timeS >= SPEED_WINDOW_S) this.window.shift();
     fix.stepM = computeDisplacementM(previous, fix);
+    fix.velocityKmh = scaleVector(fix.stepM, KMH_PER_MPS / fix.intervalS);
     const stepSpeedKmh = computeSpeedKmh(fix.stepM, fix.intervalS);
     if (fix.hasDeviceSpeed) {
       fix.velocityChangeKmh = Math.abs(fix.speedKmh - previous.speedKmh);
@@ -68,10 +70,7 @@ export class FixFilter {
         fix.timeS - origin.timeS,
       );
       fix.velocityChangeKmh = computeLength(
-        addVectors(
-          scaleVector(fix.stepM, KMH_PER_MPS / fix.intervalS),
-          scaleVector(previous.stepM, -KMH_PER_MPS / previous.intervalS),
-        ),
+        addVectors(fix.velocityKmh, scaleVector(previous.velocityKmh, -1)),
       );
     }
     fix.isOverspeed = Math.max(stepSpeedKmh, fix.speedKmh) > MAX_WAVE_SPEED_KMH;
@@ -85,6 +84,11 @@ export function computeElapsedS(from: Fix, to: Fix): number {
 
 export function computeSpeedKmh(displacementM: Vector, durationS: number): number {
   return convertToKmh(computeLength(displacementM) / durationS);
+}
+
+/** The device's speed describes an instant, so a long interval takes its speed from `stepM`. */
+export function computeMeanSpeedKmh({ intervalS, stepM, speedKmh }: Fix): number {
+  return intervalS < SPEED_WINDOW_S ? speedKmh : computeSpeedKmh(stepM, intervalS);
 }
 
 function convertToKmh(speedMps: number): number {
@@ -103,8 +107,9 @@ function createFix({ timeS, lat, lon, speedMps, accuracyM }: TrackSample): Fix |
     // The precision of the packed track encoding, so that packing changes no distance.
     lat: roundTo(lat, 7),
     lon: roundTo(lon, 7),
-    intervalS: Infinity,
+    intervalS: 0,
     stepM: ZERO_VECTOR,
+    velocityKmh: ZERO_VECTOR,
     hasDeviceSpeed,
     speedKmh,
     smoothedSpeedKmh: speedKmh,

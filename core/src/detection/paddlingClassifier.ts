@@ -1,4 +1,4 @@
-import { clampValue, sumValues, type Position } from '../common';
+import { clampValue, KMH_PER_MPS, sumValues, type Position } from '../common';
 import type { Fix } from './fixFilter';
 import {
   FAST_PADDLING_WEIGHT_S,
@@ -20,6 +20,7 @@ import {
   addVectors,
   computeCosine,
   computeDisplacementM,
+  computeLength,
   resizeVector,
   ZERO_VECTOR,
 } from './vector';
@@ -87,7 +88,10 @@ export class PaddlingClassifier {
 
 function computePlaningS(candidate: RideCandidate): number {
   const steps = candidate.getTrimmedFixes().slice(1);
-  return sumValues(steps.map((fix) => fix.intervalS * computePlaningFraction(fix)));
+  const planingS = sumValues(steps.map((fix) => fix.intervalS * computePlaningFraction(fix)));
+  // Scattered positions have fast steps but get nowhere, so the distance gained bounds the result.
+  const distanceM = computeLength(candidate.farthestDisplacementM);
+  return Math.min(planingS, (distanceM * KMH_PER_MPS) / PLANING_SPEED_KMH);
 }
 
 function computePlaningFraction({ speedKmh, isOverspeed }: Fix): number {

@@ -1,6 +1,6 @@
 import { KMH_PER_MPS, roundTo } from '../common';
 import type { PaddleStroke, SessionDetails } from '../sessions';
-import type { Fix } from './fixFilter';
+import { computeMeanSpeedKmh, type Fix } from './fixFilter';
 import { MAX_SAMPLE_GAP_S, MIN_PADDLING_SPEED_KMH, RIDE_START_SPEED_KMH } from './parameters';
 import type { MotionSample } from './samples';
 import { StrokeCounter } from './strokeCounter';
@@ -27,7 +27,9 @@ export class PaddlingTracker {
     return this.strokes.length + this.pendingStrokes.length;
   }
 
-  addFix({ timeS, intervalS, speedKmh }: Fix, isRiding: boolean): void {
+  addFix(fix: Fix, isRiding: boolean): void {
+    const { timeS, intervalS } = fix;
+    const speedKmh = computeMeanSpeedKmh(fix);
     const speedMps = Math.min(speedKmh, RIDE_START_SPEED_KMH) / KMH_PER_MPS;
     for (const stroke of this.pendingStrokes) {
       this.strokes.push({ timeS: stroke.timeS, distanceM: roundTo(speedMps * stroke.periodS, 3) });

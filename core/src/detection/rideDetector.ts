@@ -1,5 +1,5 @@
 import type { DetectorExclusionReason, Ride } from '../sessions';
-import { computeSpeedKmh, FixFilter, type Fix } from './fixFilter';
+import { computeMeanSpeedKmh, FixFilter, type Fix } from './fixFilter';
 import { PaddlingClassifier } from './paddlingClassifier';
 import {
   DISTANCE_TOLERANCE_M,
@@ -8,7 +8,6 @@ import {
   MIN_RIDE_DURATION_S,
   RIDE_END_SPEED_KMH,
   RIDE_START_SPEED_KMH,
-  SPEED_WINDOW_S,
   TURN_TIMEOUT_S,
 } from './parameters';
 import { RideCandidate } from './rideCandidate';
@@ -44,7 +43,8 @@ export class RideDetector {
       return ride;
     }
 
-    const candidate = (this.candidate ??= new RideCandidate(isFastInterval(fix) ? previous : fix));
+    const takeOff = computeMeanSpeedKmh(fix) >= RIDE_START_SPEED_KMH ? previous : fix;
+    const candidate = (this.candidate ??= new RideCandidate(takeOff));
     if (candidate.lastFix !== fix) candidate.addFix(fix);
     if (!candidate.hasTurned && !candidate.hasStalled) return null;
     const ride = this.finish();
@@ -113,11 +113,6 @@ export class RideDetector {
     this.transportClassifier.addBackgroundFix(fix);
     this.paddlingClassifier.addBackgroundFix(fix);
   }
-}
-
-/** The device's speed describes an instant, so it says nothing about a long interval before it. */
-function isFastInterval({ intervalS, stepM }: Fix): boolean {
-  return intervalS < SPEED_WINDOW_S || computeSpeedKmh(stepM, intervalS) >= RIDE_START_SPEED_KMH;
 }
 
 /** Runs a RideDetector over `samples`, which are in time order. */

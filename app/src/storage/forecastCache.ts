@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountStorage } from './accountStorage';
 
-const FORECAST_CACHE_TTL_MS = 3 * HOUR_MS;
+export const FORECAST_CACHE_TTL_MS = 3 * HOUR_MS;
 const NAME_PREFIX = 'forecast/';
 
 const cacheEntrySchema = z.object({ forecast: packedForecastSchema, receivedAt: timestampSchema });

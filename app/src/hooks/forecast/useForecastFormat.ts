@@ -12,6 +12,10 @@ export interface ForecastFormatter extends Formatter {
     interval: PredictionInterval | null,
     formatValue: (value: number) => Measurement,
   ): string | null;
+  /** To a tenth of a degree. */
+  formatWaterTemp(waterTempC: number | null | undefined): Measurement;
+  /** `monthIndex` is 0 for January. */
+  formatMonth(monthIndex: number, pattern: 'month' | 'monthInitial'): string;
 }
 
 export function useForecastFormat(): ForecastFormatter {
@@ -21,6 +25,9 @@ export function useForecastFormat(): ForecastFormatter {
     const points = t('compassPoints').split(' ');
     return {
       ...format,
+      formatWaterTemp: (waterTempC) => format.formatTemperature(waterTempC, 1),
+      formatMonth: (monthIndex, pattern) =>
+        format.formatDate(Date.UTC(2000, monthIndex), 'UTC', pattern),
       formatCompassPoint: (bearingDeg) =>
         points[Math.round(((bearingDeg ?? NaN) / 360) * points.length) % points.length] ??
         format.formatNumber(null),

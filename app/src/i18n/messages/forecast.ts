@@ -7,7 +7,6 @@ export const forecast = defineMessages({
     tide: 'Tide',
     water: 'Water',
     waves: 'Waves',
-    period: 'Period',
     time: 'Time',
     now: 'Now',
     today: 'Today',
@@ -39,6 +38,78 @@ export const forecast = defineMessages({
       sample: 'Sample',
     },
     mixedDataSources: 'Waves: {{waves}} · Wind: {{wind}}',
+    loading: 'Loading the forecast',
+    timeZone: 'Spot time ({{zone}})',
+    backToNow: 'Back to now',
+    compass: 'The wind against the shoreline. The beach faces {{point}}.',
+    refresh: {
+      label: 'Refresh forecast',
+      pending: 'Updating…',
+      succeeded: 'You have the latest forecast.',
+      failed: 'Couldn’t update the forecast.',
+    },
+    cache: {
+      offline: 'You’re offline. This is the forecast saved on your phone.',
+      stale: 'Couldn’t get a newer forecast. This is the one saved on your phone.',
+      unsaved: 'Couldn’t save this forecast for offline use. Free up some storage on your phone.',
+    },
+    missing: {
+      offlineTitle: 'No forecast offline',
+      title: 'No forecast for this spot yet',
+      message: 'Forecasts are updated every few hours. Check back later.',
+    },
+    unlisted: {
+      title: 'This spot isn’t listed',
+      message: 'There’s no forecast for it. Find a spot nearby on the map.',
+    },
+    days: {
+      label: 'Forecast days',
+      tab: '{{date}}, {{heights}}. Morning {{morning}}, midday {{midday}}, afternoon {{afternoon}}',
+      lockedTab: '{{date}}, locked. Opens with Pro',
+      pro: 'Pro',
+    },
+    locked: {
+      title: 'Days {{first}}–{{last}} are part of Pro',
+      message:
+        'Plan further ahead with hourly tides, waves and wind. Where no forecast reaches that far, waves and wind are seasonal estimates.',
+      action: 'See Pro plans',
+    },
+    tideCard: {
+      levelAt: 'Tide at {{time}}',
+      curve: 'Tide curve',
+      high: 'High',
+      low: 'Low',
+      station:
+        'Predicted for the {{name}} gauge, {{distance}} away. Drag the curve to read any time.',
+      noStation: 'There’s no tide gauge close enough to this spot.',
+    },
+    daylight: {
+      bestHours: 'Best hours',
+      noBestHours: 'None',
+      sunrise: 'Sunrise {{time}}',
+      sunset: 'Sunset {{time}}',
+    },
+    table: {
+      title: 'Hour by hour',
+      row: '{{time}}, {{rating}}. Waves {{height}}, {{period}}, from {{swellPoint}}. Wind {{windSpeed}} from {{windPoint}}, {{badge}}. Tide {{tide}}. Water {{water}}',
+      sources: 'Waves and wind: {{sources}}. Lighter rows are daylight.',
+    },
+    about: {
+      title: 'About this forecast',
+      sourceTitle: 'What it rests on',
+      source:
+        '“Forecast” hours use swell and wind data for that day. A “Seasonal estimate” (~) is what’s usual for the date and hour: it can’t know the day a swell arrives, so go by its likely range.',
+      heightTitle: 'Wave height',
+      height:
+        'The average of the biggest third of the waves reaching the spot, worked out from the swell offshore. Sets and breaking faces can be much bigger. Arrows point the way the swell or wind travels.',
+      ratingTitle: 'Rating',
+      rating:
+        'Height and period set the rating, and onshore, cross or very strong wind lowers it. It doesn’t know the tide or your ability. A day’s three dots are morning, midday and afternoon.',
+      windTitle: 'Wind',
+      wind: 'Offshore blows from the land and onshore from the sea, each within 45°. Anything between is cross-shore. Under {{glassySpeed}} it’s glassy.',
+      tideTitle: 'Tide',
+      tide: 'Height above the lowest astronomical tide, not the depth over the reef. Highs and lows come from hourly levels at a gauge, so at the spot they can be up to an hour off. Look before you paddle out.',
+    },
     errors: { forecastNotFound: 'There’s no forecast yet. Try again later.' },
   },
   id: {
@@ -47,7 +118,6 @@ export const forecast = defineMessages({
     tide: 'Pasut',
     water: 'Air',
     waves: 'Ombak',
-    period: 'Periode',
     time: 'Jam',
     now: 'Kini',
     today: 'Hari ini',
@@ -79,6 +149,78 @@ export const forecast = defineMessages({
       sample: 'Contoh',
     },
     mixedDataSources: 'Ombak: {{waves}} · Angin: {{wind}}',
+    loading: 'Memuat prakiraan',
+    timeZone: 'Waktu spot ({{zone}})',
+    backToNow: 'Kembali ke waktu kini',
+    compass: 'Arah angin terhadap garis pantai. Pantai menghadap {{point}}.',
+    refresh: {
+      label: 'Perbarui prakiraan',
+      pending: 'Memperbarui…',
+      succeeded: 'Ini sudah prakiraan terbaru.',
+      failed: 'Prakiraan tidak bisa diperbarui.',
+    },
+    cache: {
+      offline: 'Kamu sedang offline. Ini prakiraan yang tersimpan di ponselmu.',
+      stale: 'Prakiraan terbaru tidak bisa diambil. Ini yang tersimpan di ponselmu.',
+      unsaved: 'Prakiraan ini tidak bisa disimpan untuk offline. Kosongkan sebagian penyimpanan.',
+    },
+    missing: {
+      offlineTitle: 'Tidak ada prakiraan offline',
+      title: 'Belum ada prakiraan untuk spot ini',
+      message: 'Prakiraan diperbarui tiap beberapa jam. Cek lagi nanti.',
+    },
+    unlisted: {
+      title: 'Spot ini tidak terdaftar',
+      message: 'Tidak ada prakiraan untuknya. Cari spot terdekat di peta.',
+    },
+    days: {
+      label: 'Hari prakiraan',
+      tab: '{{date}}, {{heights}}. Pagi {{morning}}, siang {{midday}}, sore {{afternoon}}',
+      lockedTab: '{{date}}, terkunci. Terbuka dengan Pro',
+      pro: 'Pro',
+    },
+    locked: {
+      title: 'Hari {{first}}–{{last}} tersedia di Pro',
+      message:
+        'Rencanakan lebih jauh dengan pasang surut, ombak, dan angin per jam. Jika prakiraan belum menjangkaunya, ombak dan angin berupa perkiraan musiman.',
+      action: 'Lihat paket Pro',
+    },
+    tideCard: {
+      levelAt: 'Pasang surut {{time}}',
+      curve: 'Kurva pasang surut',
+      high: 'Pasang',
+      low: 'Surut',
+      station:
+        'Prediksi untuk stasiun {{name}}, {{distance}} dari sini. Geser kurva untuk melihat jam lain.',
+      noStation: 'Tidak ada stasiun pasang surut yang cukup dekat dengan spot ini.',
+    },
+    daylight: {
+      bestHours: 'Jam terbaik',
+      noBestHours: 'Tidak ada',
+      sunrise: 'Terbit {{time}}',
+      sunset: 'Terbenam {{time}}',
+    },
+    table: {
+      title: 'Per jam',
+      row: '{{time}}, {{rating}}. Ombak {{height}}, {{period}}, dari {{swellPoint}}. Angin {{windSpeed}} dari {{windPoint}}, {{badge}}. Pasang surut {{tide}}. Air {{water}}',
+      sources: 'Ombak dan angin: {{sources}}. Baris yang lebih terang adalah siang hari.',
+    },
+    about: {
+      title: 'Tentang prakiraan ini',
+      sourceTitle: 'Dasar data',
+      source:
+        'Jam berlabel “Prakiraan” memakai data swell dan angin untuk hari itu. “Perkiraan musiman” (~) adalah kondisi yang biasa pada tanggal dan jam itu: hari datangnya swell tidak diketahui, jadi perhatikan kisarannya.',
+      heightTitle: 'Tinggi ombak',
+      height:
+        'Rata-rata sepertiga ombak tertinggi yang mencapai spot, dihitung dari swell di laut lepas. Set dan muka ombak bisa jauh lebih besar. Panah menunjukkan arah gerak swell atau angin.',
+      ratingTitle: 'Penilaian',
+      rating:
+        'Tinggi dan periode menentukan nilai, lalu angin onshore, angin samping, atau angin sangat kencang menurunkannya. Pasang surut dan kemampuanmu tidak dihitung. Tiga titik tiap hari berarti pagi, siang, dan sore.',
+      windTitle: 'Angin',
+      wind: 'Offshore bertiup dari darat dan onshore dari laut, masing-masing dalam 45°. Di antaranya adalah angin samping. Di bawah {{glassySpeed}} berarti tenang.',
+      tideTitle: 'Pasang surut (pasut)',
+      tide: 'Tinggi di atas surut astronomis terendah, bukan kedalaman di atas karang. Waktu pasang dan surut berasal dari data per jam di stasiun, jadi di spot bisa meleset hingga satu jam. Amati dulu sebelum turun.',
+    },
     errors: { forecastNotFound: 'Prakiraan belum tersedia. Coba lagi nanti.' },
   },
 });

@@ -1,0 +1,52 @@
+import { HOUR_MS, isDaylightHour, type ForecastDay, type Spot } from '@alun/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Panel } from '@/components/Panel';
+import { SectionHeading } from '@/components/SectionHeading';
+import { Typography } from '@/components/Typography';
+import { useNow } from '@/hooks/useClock';
+import { markEstimate } from './estimateMarker';
+import { HourRow, HourTableHeader } from './HourRow';
+import { useSelectedTime, type TimeSelection } from './timeSelection';
+
+type Props = { spot: Spot; day: ForecastDay; selection: TimeSelection };
+
+export function HourlyTable({ spot, day, selection }: Props): ReactElement {
+  const { t } = useTranslation('forecast');
+  const currentHourStart = useNow(HOUR_MS);
+  const selectedHourStart = useSelectedTime(selection, day, HOUR_MS);
+  const sources = new Set(
+    day.hours.flatMap(({ waveSource, windSource }) => [waveSource, windSource]),
+  );
+  const sourceNames = [...sources].flatMap((source) =>
+    source === null ? [] : markEstimate(t(`dataSource.${source}`), source),
+  );
+  return (
+    <>
+      <SectionHeading title={t('table.title')} />
+      <Panel style={styles.table}>
+        <HourTableHeader />
+        <View role="radiogroup" aria-label={t('table.title')}>
+          {day.hours.map((hour, index) => (
+            // The index as key lets another day reuse the mounted rows.
+            <HourRow
+              key={index}
+              hour={hour}
+              spot={spot}
+              isCurrent={hour.time === currentHourStart}
+              isSelected={hour.time === selectedHourStart}
+              isDaylight={day.sunTimes !== null && isDaylightHour(hour.time, day.sunTimes)}
+              onSelect={selection.setState}
+            />
+          ))}
+        </View>
+      </Panel>
+      <Typography variant="small" color="textSecondary">
+        {sourceNames.length > 0 && t('table.sources', { sources: sourceNames.join(', ') })}
+      </Typography>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ table: { gap: 0, padding: 0, overflow: 'hidden' } });

@@ -10,9 +10,13 @@ import { parseAppConfig, parseBuildConfig } from './src/services/appConfig';
 import { APP_SCHEME } from './src/services/appLinks';
 import { colors } from './src/theme/colors';
 
-const { APP_BUNDLE_ID, APPLE_TEAM_ID, EAS_PROJECT_ID, PASSKEY_DOMAIN } = parseBuildConfig(
-  process.env,
-);
+const buildConfig = parseBuildConfig(process.env);
+const { APP_BUNDLE_ID, APPLE_TEAM_ID, EAS_PROJECT_ID, PASSKEY_DOMAIN } = buildConfig;
+// Google redirects a native OAuth client to its reversed client id.
+const googleSchemes = [
+  buildConfig.GOOGLE_IOS_CLIENT_ID,
+  buildConfig.GOOGLE_ANDROID_CLIENT_ID,
+].flatMap((clientId) => clientId?.split('.').reverse().join('.') ?? []);
 // Tools may read the config with no backend set, but an EAS build always requires one.
 const hasBackend = Boolean(process.env.EAS_BUILD ?? process.env.FIREBASE_PROJECT_ID);
 const usage = USAGE_DESCRIPTIONS.en;
@@ -22,8 +26,7 @@ const config: ExpoConfig = {
   slug: 'alun',
   version,
   platforms: ['ios', 'android'],
-  // Google redirects a native OAuth client to the bundle identifier's scheme.
-  scheme: [APP_SCHEME, APP_BUNDLE_ID],
+  scheme: [APP_SCHEME, ...googleSchemes],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.canvas,

@@ -9,6 +9,7 @@ import { forecastOperations } from './forecast/operations';
 import { refreshForecasts } from './forecast/refreshForecasts';
 import { createCallable, type Callable } from './shared/callable';
 import type { BaseContext, ServerDependencies } from './shared/context';
+import type { SignInDependencies } from './signIn/dependencies';
 import { signInOperations } from './signIn/operations';
 import { syncOperations } from './sync/operations';
 
@@ -21,18 +22,23 @@ export function createFunctions(dependencies: ServerDependencies): CloudFunction
     auth: getAuth(app),
     clock: dependencies.clock,
   };
+  const secrets = dependencies.signInSecretNames;
+  const createSignInContext = (): BaseContext & SignInDependencies => ({
+    ...context,
+    ...dependencies.createSignInDependencies(context),
+  });
   return {
-    account: createCallable(accountOperations, () => context),
+    // Account deletion also removes sign-in records, whose ids are keyed hashes.
+    account: createCallable(accountOperations, createSignInContext, {
+      secrets,
+      timeoutSeconds: 300,
+    }),
     billing: createCallable(billingOperations, () => ({
       ...context,
       ...dependencies.createBillingDependencies(context),
     })),
     forecast: createCallable(forecastOperations, () => context),
-    signIn: createCallable(
-      signInOperations,
-      () => ({ ...context, ...dependencies.createSignInDependencies(context) }),
-      { secrets: dependencies.signInSecretNames },
-    ),
+    signIn: createCallable(signInOperations, createSignInContext, { secrets }),
     sync: createCallable(syncOperations, () => context),
     refreshForecast: onSchedule(
       {

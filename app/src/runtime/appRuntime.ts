@@ -43,8 +43,16 @@ async function createRuntime(services: AppServices): Promise<AppRuntime> {
   const notices = createNoticeStore();
 
   const queryClient = createQueryClient(manager, connectivity);
+  let isInitialAuthState = true;
   onAuthStateChanged(firebase.auth, (user) => {
-    manager.activateAccount(user?.uid ?? null).catch(notices.showError);
+    // A restored user with the guest active means that the app was killed during a sign-out.
+    const isSignOutUnfinished =
+      isInitialAuthState && user !== null && manager.activeAccount.getState().userId === null;
+    isInitialAuthState = false;
+    const change = isSignOutUnfinished
+      ? signOut(firebase.auth)
+      : manager.activateAccount(user?.uid ?? null);
+    change.catch(notices.showError);
   });
   void manager.activeAccount.getState().resumeTasks();
   return { ...manager, services, queryClient, notices };

@@ -13,6 +13,8 @@ const buildConfigSchema = z.object({
     .regex(/^[A-Z0-9]{10}$/)
     .optional(),
   EAS_PROJECT_ID: z.uuid().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: googleClientIdSchema,
+  GOOGLE_IOS_CLIENT_ID: googleClientIdSchema,
   PASSKEY_DOMAIN: z.hostname().optional(),
 });
 type BuildConfig = z.infer<typeof buildConfigSchema>;
@@ -21,8 +23,6 @@ type BuildConfig = z.infer<typeof buildConfigSchema>;
 const appConfigSchema = buildConfigSchema.extend({
   FIREBASE_API_KEY: z.string(),
   FIREBASE_PROJECT_ID: z.string(),
-  GOOGLE_ANDROID_CLIENT_ID: googleClientIdSchema,
-  GOOGLE_IOS_CLIENT_ID: googleClientIdSchema,
   MAPBOX_ACCESS_TOKEN: z
     .string()
     .startsWith('pk.', 'expected a public token, which starts with "pk."'),

@@ -1,1 +1,3 @@
-export {};
+export * from './contracts';
+export * from './credentials';
+export * from './passkeys';

@@ -12,18 +12,9 @@ export const MAX_FORECAST_BATCH_SIZE = PLAN_LIMITS.pro.favouriteCount + 10;
 export const MAX_PAST_CONDITIONS_BATCH_SIZE = 50;
 
 /**
- * Returns the caller's horizon from 00:00 today at the spot. Fails with `not-found` and the reason
- * `forecastNotFound` for an unknown or inactive spot.
+ * Returns the caller's horizon from 00:00 today at each spot. An unknown or inactive spot is
+ * omitted.
  */
-export const getSpotForecastContract = defineContract({
-  callable: 'forecast',
-  operation: 'getSpotForecast',
-  access: 'public',
-  request: z.object({ spotId: idSchema }),
-  response: packedForecastSchema,
-});
-
-/** The same for several spots. An unknown or inactive spot is omitted. */
 export const getSpotForecastsContract = defineContract({
   callable: 'forecast',
   operation: 'getSpotForecasts',

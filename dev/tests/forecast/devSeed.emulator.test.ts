@@ -1,24 +1,22 @@
 import { beforeAll, expect, it } from 'vitest';
-import {
-  classifyWind,
-  decodeForecast,
-  getSpotForecastContract,
-  HOUR_MS,
-  rateConditions,
-} from '@alun/core';
+import { classifyWind, decodeForecast, HOUR_MS, rateConditions } from '@alun/core';
 import { writeOverrides } from '@alun/functions/src/forecast/overrides/writeOverrides';
 import { seedForecasts } from '../../seed/seedForecasts';
 import { createIsolatedContext } from '../support/testAccounts';
-import { createInProcessApi, createWaveRow, NOW, readHour } from './forecastTestSupport';
+import {
+  createInProcessApi,
+  createWaveRow,
+  NOW,
+  readForecast,
+  readHour,
+} from './forecastTestSupport';
 
 const context = createIsolatedContext(NOW);
 const api = createInProcessApi(context);
 beforeAll(() => seedForecasts(context));
 
 it('shows varied conditions, labelled as sample data, and then the seasonal estimate', async () => {
-  const { hours, latestWaterReading } = decodeForecast(
-    await api.callOperation(getSpotForecastContract, { spotId: 'uluwatu' }),
-  );
+  const { hours, latestWaterReading } = decodeForecast(await readForecast(api, 'uluwatu'));
   expect(new Set(hours.map((hour) => classifyWind(hour, 315))).size).toBe(4);
   expect(new Set(hours.map((hour) => rateConditions(hour, 315))).size).toBeGreaterThanOrEqual(3);
   expect(hours[10]).toMatchObject({

@@ -1,4 +1,4 @@
-import { decodeForecastHour, getSpotForecastContract } from '@alun/core';
+import { decodeForecastHour, getMapSummaryContract, getSpotForecastsContract } from '@alun/core';
 import { forecastOperations } from '@alun/functions/src/forecast/operations';
 import { refreshForecasts } from '@alun/functions/src/forecast/refreshForecasts';
 import { dispatchOperation } from '@alun/functions/src/shared/operation';
@@ -27,8 +27,17 @@ export async function createRefreshedProject(spotIds, now = NOW) {
   return { context, api: createInProcessApi(context) };
 }
 
+export async function readForecast(api, spotId) {
+  const { forecasts } = await api.callOperation(getSpotForecastsContract, { spotIds: [spotId] });
+  return forecasts[0];
+}
+
 export async function readHour(api, spotId, time) {
-  return decodeForecastHour(await api.callOperation(getSpotForecastContract, { spotId }), time);
+  return decodeForecastHour(await readForecast(api, spotId), time);
+}
+
+export function readMap(api, catalogueVersion = null) {
+  return api.callOperation(getMapSummaryContract, { catalogueVersion });
 }
 
 /** Swell from 195° reaches Nyang Nyang, whose window is 108° to 276°, at its offshore height. */

@@ -1,21 +1,19 @@
 import { warn } from 'firebase-functions/logger';
 import { describe, expect, it, vi } from 'vitest';
-import {
-  getMapSummaryContract,
-  getPastConditionsContract,
-  getSpotForecastContract,
-  HOUR_MS,
-} from '@alun/core';
+import { getPastConditionsContract, HOUR_MS } from '@alun/core';
 import { writeOverrides } from '@alun/functions/src/forecast/overrides/writeOverrides';
 import { refreshForecasts } from '@alun/functions/src/forecast/refreshForecasts';
 import { seedSpots } from '@alun/functions/src/spots/spotStore';
-import { createRefreshedProject, createWaveRow, NOW, readHour } from './forecastTestSupport';
+import {
+  createRefreshedProject,
+  createWaveRow,
+  NOW,
+  readForecast,
+  readHour,
+  readMap,
+} from './forecastTestSupport';
 
 vi.mock('firebase-functions/logger');
-
-function readMap(api, catalogueVersion = null) {
-  return api.callOperation(getMapSummaryContract, { catalogueVersion });
-}
 
 describe('catalogue edits', () => {
   it('forecasts a spot that has only the required fields', async () => {
@@ -100,11 +98,7 @@ describe('a failed refresh', () => {
     ],
   ])('leaves the previous forecast and map after %s', async (_name, injectFault, expectedError) => {
     const { context, api } = await createRefreshedProject(['uluwatu']);
-    const readAll = () =>
-      Promise.all([
-        api.callOperation(getSpotForecastContract, { spotId: 'uluwatu' }),
-        readMap(api),
-      ]);
+    const readAll = () => Promise.all([readForecast(api, 'uluwatu'), readMap(api)]);
     const expected = await readAll();
     await injectFault(context.firestore);
     context.clock.now += 3 * HOUR_MS;

@@ -1,5 +1,5 @@
 import { HOUR_MS, type ForecastDay } from '@alun/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
@@ -62,10 +62,21 @@ export function DayTabs({
 }: Props): ReactElement {
   const { t } = useTranslation('forecast');
   const { formatDate, formatHeight, formatRange } = useFormat();
+  const scrollView = useRef<ScrollView>(null);
+  const isTodaySelected = selectedDay?.dayNumber === 1;
+  // "Back to now" selects today while its tab can be scrolled out of view.
+  useEffect(() => {
+    if (isTodaySelected) scrollView.current?.scrollTo({ x: 0 });
+  }, [isTodaySelected]);
   const formatTitle = (time: number): string =>
     `${formatDate(time, timeZone, 'weekday')} ${formatDate(time, timeZone, 'dayOfMonth')}`;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+    >
       <View role="tablist" aria-label={t('days.label')} style={styles.tabs}>
         {days.map((day) => {
           const { startTime, waveHeightRangeM, dayPartRatings, hours } = day;

@@ -99,12 +99,7 @@ export const HourRow = memo(function HourRow({
       aria-checked={isSelected}
       aria-label={t('table.row', texts)}
       onPress={() => onSelect(hour.time)}
-      style={[
-        styles.row,
-        styles.divided,
-        isDaylight && styles.daylight,
-        isSelected && styles.selected,
-      ]}
+      style={[styles.row, isDaylight && styles.daylight, isSelected && styles.selected]}
     >
       <Cell
         column="time"
@@ -138,16 +133,21 @@ export const HourRow = memo(function HourRow({
 
 /** In proportion to each column's longest text. */
 const columnStyles = StyleSheet.create({
-  time: { flex: 42 },
-  waves: { flex: 58 },
-  swell: { flex: 52 },
-  wind: { flex: 82 },
-  tide: { flex: 40, alignItems: 'flex-end' },
+  time: { flex: 45 },
+  waves: { flex: 60 },
+  swell: { flex: 50 },
+  wind: { flex: 100 },
+  tide: { flex: 41, alignItems: 'flex-end' },
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: '3%', paddingVertical: space.sm },
-  divided: { borderTopColor: colors.border, borderTopWidth: sizes.hairline },
+  row: {
+    flexDirection: 'row',
+    paddingHorizontal: '4%',
+    paddingVertical: space.sm,
+    borderTopColor: colors.border,
+    borderTopWidth: sizes.hairline,
+  },
   daylight: { backgroundColor: forecastColors.daylight },
   selected: { backgroundColor: createTint(colors.accent) },
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

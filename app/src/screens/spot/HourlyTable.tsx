@@ -2,10 +2,10 @@ import { HOUR_MS, isDaylightHour, type ForecastDay, type Spot } from '@alun/core
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Panel } from '@/components/Panel';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Typography } from '@/components/Typography';
 import { useNow } from '@/hooks/useClock';
+import { colors, sizes, space } from '@/theme';
 import { markEstimate } from './estimateMarker';
 import { HourRow, HourTableHeader } from './HourRow';
 import { useSelectedTime, type TimeSelection } from './timeSelection';
@@ -25,7 +25,7 @@ export function HourlyTable({ spot, day, selection }: Props): ReactElement {
   return (
     <>
       <SectionHeading title={t('table.title')} />
-      <Panel style={styles.table}>
+      <View style={styles.table}>
         <HourTableHeader />
         <View role="radiogroup" aria-label={t('table.title')}>
           {day.hours.map((hour, index) => (
@@ -41,7 +41,7 @@ export function HourlyTable({ spot, day, selection }: Props): ReactElement {
             />
           ))}
         </View>
-      </Panel>
+      </View>
       <Typography variant="small" color="textSecondary">
         {sourceNames.length > 0 && t('table.sources', { sources: sourceNames.join(', ') })}
       </Typography>
@@ -49,4 +49,12 @@ export function HourlyTable({ spot, day, selection }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ table: { gap: 0, padding: 0, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  // Edge to edge, so the five columns fit a 320-point screen.
+  table: {
+    marginHorizontal: -space.edge,
+    backgroundColor: colors.panel,
+    borderColor: colors.border,
+    borderBottomWidth: sizes.hairline,
+  },
+});

@@ -1,4 +1,10 @@
-import { computeWaterTempTrend, type ForecastHour, type PredictionInterval } from '@alun/core';
+import {
+  computeWaterTempTrend,
+  getForecastDays,
+  type ForecastHour,
+  type PredictionInterval,
+  type Spot,
+} from '@alun/core';
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +17,7 @@ import type { DailyForecast } from '@/hooks/forecast/useSpotForecast';
 import { colors, radii, space } from '@/theme';
 import { forecastColors, forecastSizes } from '@/theme/forecast';
 
-type Props = { forecast: DailyForecast; now: number; timeZone: string };
+type Props = { forecast: DailyForecast; spot: Spot; now: number };
 
 /** Returns the interval that contains the value and the prediction interval of every hour. */
 function getEnclosingInterval(hours: readonly ForecastHour[]): PredictionInterval {
@@ -26,9 +32,13 @@ function getEnclosingInterval(hours: readonly ForecastHour[]): PredictionInterva
 }
 
 /** Warming or cooling over the plan's horizon, and each day's mean within its likely range. */
-export function TrendCard({ forecast: { hours, days }, now, timeZone }: Props): ReactElement {
+export function TrendCard({ forecast, spot, now }: Props): ReactElement {
   const { t } = useTranslation(['waterTemperature', 'forecast']);
   const { formatDate, formatTemperatureDifference, formatWaterTemp } = useForecastFormat();
+  const { timeZone } = spot;
+  // Past hours can precede the latest reading, and would distort today's mean and interval.
+  const hours = forecast.hours.filter(({ time }) => time >= now);
+  const days = getForecastDays({ ...forecast, hours }, spot, now, forecast.days.length);
   const trend = computeWaterTempTrend(hours, now);
   const domain = getEnclosingInterval(hours);
   const scalePercent = scaleLinear([domain.low, domain.high], [0, 100]);

@@ -48,7 +48,7 @@ function WaterTemperatureView({ spot }: { spot: Spot }): ReactElement {
               />
               <RefreshBar spot={spot} fetchedAt={forecast.fetchedAt} status={status} />
               <WetsuitCard waterTempC={hour.waterTempC} windSpeedKmh={hour.windSpeedKmh} />
-              <TrendCard forecast={forecast} now={now} timeZone={timeZone} />
+              <TrendCard forecast={forecast} spot={spot} now={now} />
             </>
           )}
           {forecast.waterClimatology && (

@@ -15,7 +15,7 @@ export const dataSourceSchema = z.enum(DATA_SOURCES);
 export type DataSource = z.infer<typeof dataSourceSchema>;
 
 /** The 10th to 90th percentile, in the unit of its quantity. */
-export const predictionIntervalSchema = z.object({ low: z.number(), high: z.number() });
+const predictionIntervalSchema = z.object({ low: z.number(), high: z.number() });
 export type PredictionInterval = z.infer<typeof predictionIntervalSchema>;
 
 /**

@@ -31,11 +31,6 @@ export function getLocalDayStart(time: number, timeZone: SpotTimeZone): number {
   return Math.floor((time + utcOffsetMs) / DAY_MS) * DAY_MS - utcOffsetMs;
 }
 
-/** Returns the hour of the spot's day, 0 to 23. */
-export function getLocalHour(time: number, timeZone: SpotTimeZone): number {
-  return Math.floor((time - getLocalDayStart(time, timeZone)) / HOUR_MS);
-}
-
 /** Returns `dayCount` whole local days, of which day 1 is today at the spot. */
 export function getHorizonRange(now: number, timeZone: SpotTimeZone, dayCount: number): TimeRange {
   const startTime = getLocalDayStart(now, timeZone);

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from '../common';
 import {
   BUNDLED_SPOTS,
   getHorizonRange,
-  getLocalHour,
+  getLocalDayStart,
   searchSpots,
   SPOT_TIME_ZONES,
   spotSchema,
@@ -83,7 +84,7 @@ describe('spot-local time', () => {
       hour: 'numeric',
       hourCycle: 'h23',
     }).format(time);
-    expect(getLocalHour(time, timeZone)).toBe(Number(expected));
+    expect(Math.floor((time - getLocalDayStart(time, timeZone)) / HOUR_MS)).toBe(Number(expected));
   });
 
   it.each(['00:00:00', '23:59:59'])('starts day 1 at local midnight at %s', (localTime) => {

@@ -12,8 +12,7 @@ import {
 import waterCells from '../data/waterTemperatureClimatology.json';
 import { computeSpreadFactor, P90_Z_SCORE } from './statistics';
 
-export const WATER_CELLS = waterCells;
-export type WaterCell = (typeof WATER_CELLS)[number];
+export type WaterCell = (typeof waterCells)[number];
 
 export const MAX_CELL_DISTANCE_M = 40_000;
 /** The mean of 2015–2020 minus that of the 1991–2020 base period. */
@@ -32,7 +31,7 @@ export interface WaterNormal {
 }
 
 export function findWaterCell(position: Position): WaterCell | null {
-  return findNearest(position, WATER_CELLS, MAX_CELL_DISTANCE_M)?.item ?? null;
+  return findNearest(position, waterCells, MAX_CELL_DISTANCE_M)?.item ?? null;
 }
 
 function interpolateNormal(cell: WaterCell, monthPosition: number): WaterNormal {

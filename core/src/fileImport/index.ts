@@ -1,1 +1,3 @@
-export {};
+export * from './importError';
+export * from './importRecording';
+export * from './trackFile';

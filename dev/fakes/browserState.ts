@@ -1,8 +1,6 @@
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-/** Prefixes everything that the browser stores, so it belongs to one set of emulator data. */
-export const STORAGE_NAMESPACE = `alun-${process.env.EXPO_PUBLIC_DATASET_ID ?? 'test'}`;
+import { STORAGE_NAMESPACE } from '../storageNamespace';
 
 /** State of a fake device that outlasts a reload. */
 export function createBrowserState<State extends object>(

@@ -46,6 +46,8 @@ export interface Formatter {
   formatHeight(heightM: Quantity, decimalCount?: number): Measurement;
   /** Metres or feet; kilometres or miles from 10,000 of those. */
   formatDistance(distanceM: Quantity, decimalCount?: number): Measurement;
+  /** Kilometres or miles. */
+  formatLongDistance(distanceM: Quantity): Measurement;
   formatSpeed(speedKmh: Quantity, decimalCount?: number): Measurement;
   formatTemperature(temperatureC: Quantity, decimalCount?: number): Measurement;
   formatTemperatureDifference(differenceC: Quantity, decimalCount?: number): Measurement;
@@ -95,6 +97,11 @@ export function createFormatter(
       : MISSING_VALUE;
   const formatQuantity = (value: Quantity, unit: UnitName, decimalCount: number): Measurement =>
     joinMeasurement(formatNumber(value, decimalCount), common[language].units[unit]);
+  const formatLongDistance = (distanceM: Quantity): Measurement => {
+    const { unit, length } = LONG_DISTANCE_UNITS[heightUnit];
+    const distance = convertLength(distanceM ?? NaN, heightUnit) / length;
+    return formatQuantity(distance, unit, distance < 100 ? 1 : 0);
+  };
 
   return {
     formatNumber,
@@ -102,11 +109,11 @@ export function createFormatter(
       formatQuantity(convertLength(heightM ?? NaN, heightUnit), heightUnit, decimalCount),
     formatDistance(distanceM, decimalCount = 0) {
       const distance = convertLength(distanceM ?? NaN, heightUnit);
-      if (!(distance >= LONG_DISTANCE_THRESHOLD))
-        return formatQuantity(distance, heightUnit, decimalCount);
-      const { unit, length } = LONG_DISTANCE_UNITS[heightUnit];
-      return formatQuantity(distance / length, unit, distance / length < 100 ? 1 : 0);
+      return distance >= LONG_DISTANCE_THRESHOLD
+        ? formatLongDistance(distanceM)
+        : formatQuantity(distance, heightUnit, decimalCount);
     },
+    formatLongDistance,
     formatSpeed: (speedKmh, decimalCount = 0) =>
       formatQuantity(convertSpeed(speedKmh ?? NaN, speedUnit), speedUnit, decimalCount),
     formatTemperature: (temperatureC, decimalCount = 0) =>

@@ -13,7 +13,6 @@ import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { AboutScreen } from '@/screens/profile/AboutScreen';
-import { HealthScreen } from '@/screens/profile/HealthScreen';
 import { UnitsDisplayScreen } from '@/screens/profile/UnitsDisplayScreen';
 import { WaveReplayScreen } from '@/screens/replay/WaveReplayScreen';
 import { SessionScreen } from '@/screens/session/SessionScreen';
@@ -97,7 +96,6 @@ export function RootNavigator({ children }: Props): ReactElement {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="UnitsDisplay" component={UnitsDisplayScreen} />
-        <Stack.Screen name="Health" component={HealthScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="YourData" component={YourDataScreen} />

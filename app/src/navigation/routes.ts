@@ -23,7 +23,6 @@ export type StackRoutes = {
   Account: undefined;
   ChangeEmail: undefined;
   UnitsDisplay: undefined;
-  Health: undefined;
   Watch: undefined;
   About: undefined;
   YourData: undefined;

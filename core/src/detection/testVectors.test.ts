@@ -1,16 +1,8 @@
 import { format } from 'prettier';
 import { expect, it } from 'vitest';
-import { analyzeStreams } from '../../test-support/analyzeStreams';
+import { createVector, type VectorInput } from '../../test-support/createVector';
 import { SCENARIO_GROUPS } from '../../test-support/detectionScenarios';
 import { buildPaddlingMotion, buildTrack } from '../../test-support/syntheticTrack';
-import { roundTo } from '../common';
-import type { MotionSample, TrackSample } from './samples';
-
-interface VectorInput {
-  title: string;
-  samples: TrackSample[];
-  motion?: MotionSample[];
-}
 
 const SESSION_INPUTS: VectorInput[] = [
   {
@@ -55,33 +47,6 @@ const SESSION_INPUTS: VectorInput[] = [
     })),
   },
 ];
-
-function roundNumbers<Value>(value: Value): Value {
-  return JSON.parse(
-    JSON.stringify(value, (_, item) => (typeof item === 'number' ? roundTo(item, 7) : item)),
-  );
-}
-
-/** Returns one array per field that has a value in any row. */
-function convertToColumns<Row extends object>(rows: Row[]) {
-  const fields = Object.keys(rows[0] ?? {}) as (keyof Row)[];
-  return Object.fromEntries(
-    fields
-      .filter((field) => rows.some((row) => row[field] !== null))
-      .map((field) => [field, rows.map((row) => row[field])]),
-  );
-}
-
-function createVector(input: VectorInput) {
-  const { title, samples, motion = [] } = roundNumbers(input);
-  const { details, ...summary } = analyzeStreams(samples, motion);
-  const rides = details.rides.map(({ points, ...ride }) => ({
-    ...ride,
-    pointCount: points.length,
-  }));
-  const expected = roundNumbers({ ...details, rides, ...summary });
-  return { title, track: convertToColumns(samples), motion: convertToColumns(motion), expected };
-}
 
 // The Swift tests read these files. After an intended change, rewrite them with `vitest run -u`.
 it.each(Object.entries<VectorInput[]>({ ...SCENARIO_GROUPS, session: SESSION_INPUTS }))(

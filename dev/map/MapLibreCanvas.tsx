@@ -9,6 +9,7 @@ import {
   createMarkerShape,
   DEFAULT_PADDING,
   EMPTY_COLLECTION,
+  HIDDEN_MARKER,
   MARKER_SOURCE_ID,
   MAX_ZOOM,
   MIN_ZOOM,
@@ -17,6 +18,7 @@ import {
 import type { MapViewProps } from '@/services/map/mapView';
 import { colors, fonts, space, textStyles } from '@/theme';
 import { COASTLINE_ATTRIBUTION, COASTLINE_STYLE } from './coastlineStyle';
+import { MapLibreAnnotation } from './MapLibreAnnotation';
 
 const CONTAINER_STYLE = {
   position: 'absolute',
@@ -32,7 +34,8 @@ export function MapLibreCanvas({
   padding = DEFAULT_PADDING,
   isInteractive,
   tracks = EMPTY_COLLECTION,
-  marker,
+  marker = HIDDEN_MARKER,
+  annotations,
   showsScale,
   scaleUnits = 'metric',
   bottomInset = 0,
@@ -113,17 +116,17 @@ export function MapLibreCanvas({
 
   useEffect(() => {
     const drawMarker = (): void => {
-      const shape = createMarkerShape(marker?.getState() ?? null);
+      const shape = createMarkerShape(marker.getState());
       map?.getSource<GeoJSONSource>(MARKER_SOURCE_ID)?.setData(shape);
     };
     drawMarker();
-    return marker?.subscribe(drawMarker);
+    return marker.subscribe(drawMarker);
   }, [map, marker]);
 
   useEffect(() => {
     if (map === null || !showsScale) return undefined;
     const control = new ScaleControl({ unit: scaleUnits });
-    map.addControl(control, 'top-left');
+    map.addControl(control, 'bottom-left');
     return () => {
       if (map.hasControl(control)) map.removeControl(control);
     };
@@ -132,6 +135,10 @@ export function MapLibreCanvas({
   return (
     <View style={styles.map}>
       <div ref={containerRef} style={CONTAINER_STYLE} />
+      {map &&
+        annotations?.map((annotation) => (
+          <MapLibreAnnotation key={annotation.id} map={map} annotation={annotation} />
+        ))}
       <Typography
         variant="small"
         color="textSecondary"

@@ -1,13 +1,14 @@
-import type { FeatureCollection, Polygon, Position } from 'geojson';
+import type { FeatureCollection, LineString, Polygon, Position } from 'geojson';
 import type { LineLayerSpecification, StyleSpecification } from 'maplibre-gl';
 import {
+  COAST_PAINT,
   EMPTY_COLLECTION,
   MARKER_SOURCE_ID,
   OVERLAY_LAYERS,
   ROUND_LINE_LAYOUT,
   TRACK_SOURCE_ID,
 } from '@/services/map/mapLayers';
-import { colors, sizes } from '@/theme';
+import { colors } from '@/theme';
 import { mapColors } from '@/theme/map';
 import coastline from './data/coastline.json';
 
@@ -16,6 +17,13 @@ export const COASTLINE_ATTRIBUTION = coastline.attribution;
 const LAND_SOURCE_ID = 'land';
 /** Higher zoom levels scale these tiles up, buffer included, so wide shore bands are not clipped. */
 const LAND_MAX_ZOOM = 11;
+
+const EDGE_SOURCE_ID = 'north-edge';
+/** The data ends at this latitude. A blurred line fades the land out, which hides the straight cut. */
+const NORTH_EDGE: LineString = {
+  type: 'LineString',
+  coordinates: [94, 142].map((lon) => [lon, 7.5]),
+};
 
 /** `ring` holds alternating longitude and latitude deltas, in 1 / `unitsPerDegree` degrees. */
 function decodeRing(ring: string): Position[] {
@@ -60,6 +68,7 @@ export const COASTLINE_STYLE: StyleSpecification = {
       data: URL.createObjectURL(new Blob([JSON.stringify(land)])),
       maxzoom: LAND_MAX_ZOOM,
     },
+    [EDGE_SOURCE_ID]: { type: 'geojson', data: NORTH_EDGE },
     [TRACK_SOURCE_ID]: { type: 'geojson', data: EMPTY_COLLECTION, tolerance: 0 },
     [MARKER_SOURCE_ID]: { type: 'geojson', data: EMPTY_COLLECTION },
   },
@@ -72,7 +81,18 @@ export const COASTLINE_STYLE: StyleSpecification = {
       type: 'line',
       source: LAND_SOURCE_ID,
       layout: ROUND_LINE_LAYOUT,
-      paint: { 'line-color': colors.mapCoast, 'line-width': sizes.hairline },
+      paint: COAST_PAINT,
+    },
+    {
+      id: EDGE_SOURCE_ID,
+      type: 'line',
+      source: EDGE_SOURCE_ID,
+      maxzoom: 6,
+      paint: {
+        'line-color': colors.mapWater,
+        'line-width': ['interpolate', ['exponential', 2], ['zoom'], 2, 24, 6, 384],
+        'line-blur': ['interpolate', ['exponential', 2], ['zoom'], 2, 9, 6, 144],
+      },
     },
     ...OVERLAY_LAYERS,
   ],

@@ -4,3 +4,8 @@
   border-width: 1px;
   color: inherit;
 }
+
+/* An annotation's view decides which of its parts receive events. */
+.maplibregl-marker {
+  pointer-events: none;
+}

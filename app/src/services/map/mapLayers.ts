@@ -1,7 +1,8 @@
 /** The camera limits, sources and layers that both map views share, in style specification form. */
 import type { Position } from '@alun/core';
 import type { FeatureCollection, Point } from 'geojson';
-import { colors, space } from '@/theme';
+import { createStore } from 'zustand/vanilla';
+import { colors, sizes, space } from '@/theme';
 import { mapSizes } from '@/theme/map';
 import type { MapPadding } from './mapView';
 
@@ -18,10 +19,13 @@ export const DEFAULT_PADDING: MapPadding = {
 export const TRACK_SOURCE_ID = 'tracks';
 export const MARKER_SOURCE_ID = 'marker';
 export const ROUND_LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
+export const COAST_PAINT = { 'line-color': colors.mapCoast, 'line-width': sizes.hairline };
 export const EMPTY_COLLECTION: FeatureCollection<never, never> = {
   type: 'FeatureCollection',
   features: [],
 };
+
+export const HIDDEN_MARKER = createStore<Position | null>(() => null);
 
 /** In drawing order, above the base map. */
 export const OVERLAY_LAYERS = [

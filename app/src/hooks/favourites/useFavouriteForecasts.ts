@@ -1,0 +1,30 @@
+import { DAY_MS, type PackedForecast } from '@alun/core';
+import { useForecasts, type ForecastStatus } from '../forecast/useForecasts';
+import { useMapSummaryQuery } from '../map/useSummaryConditions';
+import { useClock } from '../useClock';
+import type { FavouriteSpot } from '../useFavourites';
+
+interface FavouriteForecasts extends ForecastStatus {
+  /** Has a key for each active, unlocked favourite, in position order. */
+  forecastsBySpotId: ReadonlyMap<string, PackedForecast | undefined>;
+}
+
+export function useFavouriteForecasts(favourites: readonly FavouriteSpot[]): FavouriteForecasts {
+  const spotIds = favourites.flatMap(({ spot, isLocked }) =>
+    spot?.active && !isLocked ? spot.id : [],
+  );
+  const { forecasts, ...status } = useForecasts(spotIds);
+  const isAnyOutdated = useClock((now) =>
+    forecasts.some((forecast) => forecast === undefined || now - forecast.fetchedAt > DAY_MS),
+  );
+  // The server omits a deactivated spot, and another phone can add a spot that is new to this
+  // one. The catalogue, which arrives with the map summary, explains both.
+  useMapSummaryQuery(
+    (isAnyOutdated && !status.isLoading && status.error === null) ||
+      favourites.some(({ spot }) => spot === null),
+  );
+  return {
+    ...status,
+    forecastsBySpotId: new Map(spotIds.map((spotId, index) => [spotId, forecasts[index]])),
+  };
+}

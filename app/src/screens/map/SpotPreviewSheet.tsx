@@ -1,0 +1,85 @@
+import type { CurrentConditions, Position, Spot } from '@alun/core';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { FavouriteToggle } from '@/components/favourites/FavouriteToggle';
+import { ConditionsSummary } from '@/components/forecast/ConditionsSummary';
+import { RatingTag } from '@/components/forecast/RatingTag';
+import { UpdatedLabel } from '@/components/forecast/UpdatedLabel';
+import { IconButton } from '@/components/IconButton';
+import { PillButton } from '@/components/PillButton';
+import { MissingConditions, type DownloadState } from '@/components/spots/MissingConditions';
+import { SpotTitle } from '@/components/spots/SpotTitle';
+import { space } from '@/theme';
+import { SheetFrame } from './SheetFrame';
+
+type Props = DownloadState & {
+  spot: Spot;
+  conditions: CurrentConditions | null | undefined;
+  origin: Position | null;
+  /** `top` is the sheet's offset in its container. */
+  onSettle: (top: number) => void;
+  onClose: () => void;
+};
+
+export function SpotPreviewSheet({
+  spot,
+  conditions,
+  origin,
+  onSettle,
+  onClose,
+  ...downloadState
+}: Props): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+  return (
+    <SheetFrame enablePanDownToClose onChange={(_index, top) => onSettle(top)} onClose={onClose}>
+      <BottomSheetScrollView>
+        <View testID="spot-preview" style={styles.preview}>
+          <View style={styles.row}>
+            <SpotTitle spot={spot} variant="numeralSmall" origin={origin} />
+            <FavouriteToggle spotId={spot.id} />
+            <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+          </View>
+          {conditions ? (
+            <>
+              <View style={styles.row}>
+                <RatingTag rating={conditions.rating} />
+                <UpdatedLabel fetchedAt={conditions.hour.fetchedAt} timeZone={spot.timeZone} />
+              </View>
+              <ConditionsSummary {...conditions} facingDeg={spot.facingDeg} />
+            </>
+          ) : (
+            <MissingConditions {...downloadState} />
+          )}
+          <PillButton
+            label={t('openForecast')}
+            onPress={() => navigation.navigate('SpotForecast', { spotId: spot.id })}
+          />
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: space.md, paddingHorizontal: space.edge, paddingBottom: space.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

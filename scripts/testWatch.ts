@@ -1,0 +1,4 @@
+import { runCommand } from './forecast/runCommand';
+import { runSwiftTests } from './watch/swiftTests';
+
+runCommand(async () => runSwiftTests(process.argv.slice(2)));

@@ -30,20 +30,10 @@ export function computeActivityDurations(
   return { riding, paddling, waiting: remainingS - paddling, transport };
 }
 
-export interface StrokeSummary {
-  strokeCount: number;
-  distanceM: number;
-  /** Null when `strokeCount` is 0. */
-  distancePerStrokeM: number | null;
-}
-
-export function summarizeStrokes(strokes: readonly PaddleStroke[]): StrokeSummary {
-  const distanceM = sumValues(strokes.map((stroke) => stroke.distanceM));
-  return {
-    strokeCount: strokes.length,
-    distanceM,
-    distancePerStrokeM: strokes.length === 0 ? null : distanceM / strokes.length,
-  };
+/** The distance covered while paddling divided by the stroke count; null when `strokes` is empty. */
+export function computeDistancePerStrokeM(strokes: readonly PaddleStroke[]): number | null {
+  if (strokes.length === 0) return null;
+  return sumValues(strokes.map(({ distanceM }) => distanceM)) / strokes.length;
 }
 
 export const WAVE_HIGHLIGHTS = ['longest', 'fastest'] as const;

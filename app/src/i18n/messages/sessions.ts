@@ -1,7 +1,11 @@
 import { defineMessages } from '../defineMessages';
+import { sessionOverview } from './sessionOverview';
+import { sessionWaves } from './sessionWaves';
 
 export const sessions = defineMessages({
   en: {
+    ...sessionOverview.en,
+    ...sessionWaves.en,
     noSpot: 'Unknown spot',
     waveUnit_one: 'wave',
     waveUnit_other: 'waves',
@@ -12,8 +16,12 @@ export const sessions = defineMessages({
       title: 'Start a session on your watch.',
       message: 'Alun counts your waves while you surf. They appear here when you’re back on land.',
     },
-    restoring: 'Getting your sessions from your account',
-    restoreFailed: 'Couldn’t get the sessions in your account yet.',
+    history: {
+      downloading: 'Still downloading your history, so some sessions may not be included yet.',
+      offline:
+        'Some sessions in your account may not be included yet. They’ll download when you’re online.',
+      failed: 'Couldn’t download your history, so some sessions may not be included yet.',
+    },
     retentionWarning:
       'Free keeps your last {{limit}} sessions. Your next one removes {{sessions}} from this phone.',
     sessionReference: '{{spot}} ({{date}})',
@@ -34,14 +42,17 @@ export const sessions = defineMessages({
       },
       consentRequired: {
         label: 'Backup is off',
+        action: 'Open Your Data',
         message: 'Allow backup in Your Data to save this session to your account.',
       },
       failed: {
         label: 'Backup failed',
-        message: 'Couldn’t back up this session. It’s saved on this phone, and we’ll keep trying.',
+        action: 'Retry backup',
+        message: 'This session is safe on this phone, and we’ll keep trying.',
       },
       signedOut: {
         label: 'On this phone',
+        action: 'Sign in',
         message: 'Sign in to back up the sessions that you rate or write about.',
       },
       notQueued: {
@@ -51,6 +62,8 @@ export const sessions = defineMessages({
     },
   },
   id: {
+    ...sessionOverview.id,
+    ...sessionWaves.id,
     noSpot: 'Spot tak dikenal',
     waveUnit_one: 'ombak',
     waveUnit_other: 'ombak',
@@ -62,8 +75,11 @@ export const sessions = defineMessages({
       message:
         'Alun menghitung ombakmu selagi kamu berselancar. Hasilnya muncul di sini setelah kamu kembali ke darat.',
     },
-    restoring: 'Mengambil sesi dari akunmu',
-    restoreFailed: 'Sesi di akunmu belum bisa diambil.',
+    history: {
+      downloading: 'Riwayatmu masih diunduh, jadi sebagian sesi mungkin belum masuk.',
+      offline: 'Sebagian sesi di akunmu mungkin belum masuk. Sesi akan diunduh saat kamu online.',
+      failed: 'Riwayatmu gagal diunduh, jadi sebagian sesi mungkin belum masuk.',
+    },
     retentionWarning:
       'Paket gratis menyimpan {{limit}} sesi terakhir. Sesi berikutnya akan menghapus {{sessions}} dari ponsel ini.',
     sessionReference: '{{spot}} ({{date}})',
@@ -84,15 +100,17 @@ export const sessions = defineMessages({
       },
       consentRequired: {
         label: 'Pencadangan mati',
+        action: 'Buka Data Kamu',
         message: 'Izinkan pencadangan di Data Kamu untuk menyimpan sesi ini ke akunmu.',
       },
       failed: {
         label: 'Gagal dicadangkan',
-        message:
-          'Sesi ini belum bisa dicadangkan. Sesi tersimpan di ponsel ini, dan kami akan terus mencoba.',
+        action: 'Cadangkan lagi',
+        message: 'Sesi ini aman di ponsel ini, dan kami akan terus mencoba.',
       },
       signedOut: {
         label: 'Di ponsel ini',
+        action: 'Masuk',
         message: 'Masuk untuk mencadangkan sesi yang kamu beri bintang atau catatan.',
       },
       notQueued: {

@@ -1,6 +1,19 @@
 import type { ReactElement } from 'react';
-import { ScreenLayout } from '@/components/ScreenLayout';
+import { SessionLoader } from '@/components/sessions/SessionLoader';
+import type { ScreenProps } from '@/navigation/routes';
+import { WaveReplay } from './WaveReplay';
 
-export function WaveReplayScreen(): ReactElement {
-  return <ScreenLayout title="WaveReplay">{null}</ScreenLayout>;
+export function WaveReplayScreen({ route, navigation }: ScreenProps<'WaveReplay'>): ReactElement {
+  return (
+    <SessionLoader
+      sessionId={route.params.sessionId}
+      renderScreen={(session) => (
+        <WaveReplay
+          session={session}
+          rideIndex={route.params.rideIndex}
+          onSelectRide={(rideIndex) => navigation.setParams({ rideIndex })}
+        />
+      )}
+    />
+  );
 }

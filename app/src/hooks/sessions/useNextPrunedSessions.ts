@@ -1,0 +1,14 @@
+import type { Session } from '@alun/core';
+import { useStore } from 'zustand';
+import { previewRetention } from '@/storage/sessions/retention';
+import { useAccount } from '../useRuntime';
+import { useSessionQuery } from '../useSessionQuery';
+
+/** The sessions that the next recording would remove from the phone. */
+export function useNextPrunedSessions(): Session[] {
+  const { entitlement, isDownloaded } = useStore(useAccount().storage.profile);
+  const { data } = useSessionQuery(['retention', entitlement.plan, isDownloaded], ({ storage }) =>
+    previewRetention(storage, Infinity),
+  );
+  return data?.removedSessions ?? [];
+}

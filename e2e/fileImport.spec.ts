@@ -1,0 +1,100 @@
+import { DAY_MS } from '@alun/core';
+import { buildTrack } from '../core/test-support/syntheticTrack';
+import {
+  buildFitFile,
+  buildGpxFile,
+  buildTcxFile,
+  buildTwoWaveTrack,
+} from '../core/test-support/trackFiles';
+import { expect, test } from './support/fixtures';
+import { createDailyRecordings, FIRST_START_TIME, openSessionList } from './support/sessionScreens';
+
+const SURF_FILE = buildGpxFile(buildTwoWaveTrack(), FIRST_START_TIME);
+
+async function importFile(app, bytes, buttonName = 'Import a surf') {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.getButton(buttonName).click();
+  const file = {
+    name: 'activity',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  };
+  await (await fileChooser).setFiles(file);
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.launchApp();
+  await openSessionList(app);
+});
+
+test('imports a recording once, and again after its deletion', async ({ app, page }) => {
+  await importFile(app, SURF_FILE, 'Import a file');
+  await expect(page.getByRole('heading', { name: 'Uluwatu' })).toBeVisible();
+  await expect(page.getByTestId('total-waves')).toHaveText('2');
+  await expect(app.getText('27.0 °C')).toBeVisible();
+
+  await app.getButton('Back').click();
+  await importFile(app, SURF_FILE);
+  await expect(page.getByRole('dialog')).toContainText('Already imported');
+  await app.getButton('Close').click();
+  const sessions = await app.readSessions();
+  expect(sessions).toMatchObject([{ source: 'import', healthRecordId: null }]);
+
+  await app.openScreen('Session', { sessionId: sessions[0].id });
+  await app.getButton('Delete session').click();
+  await app.getButton('Delete').click();
+  await importFile(app, SURF_FILE);
+  await expect(page.getByTestId('total-waves')).toHaveText('2');
+});
+
+test('names the cause of a failed import and stores nothing', async ({ app, page }) => {
+  const dialog = page.getByRole('dialog');
+  await importFile(app, SURF_FILE.subarray(0, 2000));
+  await expect(dialog).toContainText('This file is incomplete');
+  await app.expectAccessible();
+  await importFile(
+    app,
+    Buffer.from(SURF_FILE)
+      .toString()
+      .replace(/<time>.*?<\/time>/g, ''),
+    'Choose a file',
+  );
+  await expect(dialog).toContainText('This track has no times');
+  await app.setDeviceFaults({ isStorageFull: true });
+  await importFile(app, SURF_FILE, 'Choose a file');
+  await expect(dialog).toContainText('Free up some storage');
+
+  await page.evaluate(() => {
+    window.alunDev.runtime.services.files.pickFile = async () => ({
+      name: 'year.gpx',
+      byteCount: 30_000_000,
+      readBytes: () => Promise.reject(new Error('an oversized file must not be read')),
+      releaseFile: () => undefined,
+    });
+  });
+  await app.getButton('Choose a file').click();
+  await expect(dialog).toContainText('larger than 25 MB');
+  expect(await app.readSessions()).toEqual([]);
+});
+
+test('asks before an import that has no waves or removes a session', async ({ app, page }) => {
+  const dialog = page.getByRole('dialog');
+  const readIds = async () => (await app.readSessions()).map(({ id }) => id);
+  const swimFile = buildFitFile(buildTrack([[300, 3]]), FIRST_START_TIME + 20 * DAY_MS);
+  await app.saveSessions(createDailyRecordings(10));
+  const initialIds = await readIds();
+
+  await importFile(app, buildTcxFile(buildTwoWaveTrack(), FIRST_START_TIME - DAY_MS));
+  await expect(dialog).toContainText('this surf is older than all of them');
+  await app.getButton('Close').click();
+  await importFile(app, swimFile);
+  await expect(dialog).toContainText('We found no waves in this file.');
+  await expect(dialog).toContainText('removes Uluwatu (1 Jun 2025)');
+  await app.getButton('Cancel').click();
+  expect(await readIds()).toEqual(initialIds);
+
+  await importFile(app, swimFile);
+  await app.getButton('Import anyway').click();
+  await expect(app.getText('No waves counted')).toBeVisible();
+  expect((await readIds()).slice(1)).toEqual(initialIds.slice(0, 9));
+});

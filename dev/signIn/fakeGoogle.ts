@@ -3,7 +3,7 @@ import {
   type GoogleCredentialProvider,
 } from '@/services/google/googleCredentialProvider';
 import { createBrowserState } from '../fakes/browserState';
-import { createFakeGoogleIdToken } from './fakeGoogleIdToken';
+import { createFakeGoogleCredential } from './fakeGoogleCredential';
 
 export type GoogleOutcome = 'success' | 'cancel' | 'failure';
 
@@ -13,9 +13,9 @@ export const googleState = createBrowserState<{ email: string; outcome: GoogleOu
 });
 
 export const fakeGoogle: GoogleCredentialProvider = {
-  async requestIdToken() {
+  async requestCredential() {
     const { email, outcome } = googleState.getState();
     if (outcome === 'failure') throw new GoogleSignInError('outcome is "failure"');
-    return outcome === 'cancel' ? null : createFakeGoogleIdToken(email);
+    return outcome === 'cancel' ? null : createFakeGoogleCredential(email);
   },
 };

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   finishPasskeySignInContract,
   getErrorReason,
   requestSignInCodeContract,
@@ -94,10 +95,13 @@ export async function signInWithGoogle(
   context: AuthContext,
   provider: GoogleCredentialProvider,
 ): Promise<SignInResult | null> {
-  const idToken = await runAuthRequest(context, () => provider.requestIdToken());
-  return idToken === null
-    ? null
-    : submitCredential(context, GoogleAuthProvider.credential(idToken));
+  const credential = await runAuthRequest(context, () => provider.requestCredential());
+  if (credential === null) return null;
+  // The SDK compares the users only after the backend has processed the credential.
+  const linkedProviders = context.firebase.auth.currentUser?.providerData;
+  if (linkedProviders?.every(({ uid }) => uid !== credential.googleUserId))
+    throw new ApiError('permission-denied', 'userMismatch', 'googleUserId is not linked');
+  return submitCredential(context, GoogleAuthProvider.credential(credential.idToken));
 }
 
 export async function requestSignInCode(

@@ -1,9 +1,14 @@
-import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+import { AuthRequest, exchangeCodeAsync, fetchUserInfoAsync, Prompt } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
-import { GoogleSignInError, type GoogleCredentialProvider } from './googleCredentialProvider';
+import { z } from 'zod';
+import {
+  GoogleSignInError,
+  type GoogleCredential,
+  type GoogleCredentialProvider,
+} from './googleCredentialProvider';
 
 /** The authorization code flow with PKCE, which needs no client secret. */
-async function requestIdToken(clientId: string): Promise<string | null> {
+async function requestCredential(clientId: string): Promise<GoogleCredential | null> {
   // app.config.ts registers the reversed client id as a URL scheme.
   const redirectUri = `${clientId.split('.').reverse().join('.')}:/oauthredirect`;
   const request = new AuthRequest({
@@ -20,12 +25,13 @@ async function requestIdToken(clientId: string): Promise<string | null> {
   const { code } = result.params;
   if (code === undefined || request.codeVerifier === undefined)
     throw new Error('the authorization has no code or no codeVerifier');
-  const { idToken } = await exchangeCodeAsync(
+  const { idToken, accessToken } = await exchangeCodeAsync(
     { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier } },
     discovery,
   );
   if (idToken === undefined) throw new Error('the token response has no id_token');
-  return idToken;
+  const { sub } = await fetchUserInfoAsync({ accessToken }, discovery);
+  return { idToken, googleUserId: z.string().parse(sub) };
 }
 
 /** Returns null when `clientId`, the platform's OAuth client, is not configured. */
@@ -34,8 +40,8 @@ export function createNativeGoogleCredentialProvider(
 ): GoogleCredentialProvider | null {
   if (clientId === undefined) return null;
   return {
-    requestIdToken: () =>
-      requestIdToken(clientId).catch((cause: unknown) => {
+    requestCredential: () =>
+      requestCredential(clientId).catch((cause: unknown) => {
         throw new GoogleSignInError('the OAuth flow failed', { cause });
       }),
   };

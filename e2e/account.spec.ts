@@ -1,0 +1,131 @@
+import { createTestAccount, expect, sharedContext, test } from './support/fixtures';
+import {
+  addVirtualAuthenticator,
+  completeCodeFlow,
+  createEmail,
+  getField,
+  getHeading,
+  readActiveUserId,
+  readInbox,
+  readLatestCode,
+  requireRecentSignIn,
+  waitUntilNextSecond,
+} from './support/signIn';
+
+async function openAccount(app, account) {
+  await app.launchApp();
+  await app.signIn(account);
+  await app.openScreen('Account');
+  await expect(app.getText(account.email)).toBeVisible();
+}
+
+async function signOutEverywhere(app) {
+  await app.getButton('Sign out everywhere').click();
+  await app.getButton('Sign out').click();
+  await expect(app.getText('You’re signed out')).toBeVisible();
+}
+
+test('registers a passkey, signs in with it, and refuses it after removal', async ({ app }) => {
+  const account = await createTestAccount();
+  await openAccount(app, account);
+  const authenticator = await addVirtualAuthenticator(app);
+  await requireRecentSignIn(app, 'startPasskeyRegistration');
+  await app.getButton('Add a passkey').click();
+  await getField(app, 'Password').fill(account.password);
+  await app.getButton('Confirm').click();
+  await expect(app.getText('Not used yet')).toBeVisible();
+  await app.getButton('Add a passkey').click();
+  await expect(app.getText('This phone already has a passkey')).toBeVisible();
+  expect(await authenticator.listCredentials()).toMatchObject([
+    { isResidentCredential: true, rpId: 'localhost' },
+  ]);
+  await app.expectAccessible();
+
+  await signOutEverywhere(app);
+  await app.getButton('Sign in').click();
+  await app.getButton('Use a passkey').click();
+  await expect(app.getText('Last used')).toBeVisible();
+  expect(await readActiveUserId(app)).toBe(account.userId);
+
+  await app.getButton(/^Remove the passkey/).click();
+  await app.getButton('Remove').click();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await signOutEverywhere(app);
+  await app.getButton('Sign in').click();
+  await app.getButton('Use a passkey').click();
+  await expect(app.getText('That passkey no longer belongs to an Alun account')).toBeVisible();
+});
+
+test('changes the email address after reauthenticating the same user by code', async ({ app }) => {
+  const account = await createTestAccount();
+  const newEmail = createEmail();
+  await openAccount(app, account);
+  await app.getButton('Change email').click();
+  await getField(app, 'New email').fill(newEmail);
+  await app.expectAccessible();
+  await requireRecentSignIn(app, 'requestEmailChange');
+  await app.getButton('Send code').click();
+
+  await expect(getHeading(app, 'Confirm it’s you')).toBeVisible();
+  await expect(app.getButton(/Create an account|Continue with Google|Text me a code/)).toHaveCount(
+    0,
+  );
+  await app.expectAccessible();
+  await app.getButton('Email me a code').click();
+  await expect(getField(app, 'Email')).not.toBeEditable();
+  await completeCodeFlow(app, account.email);
+
+  await expect(app.getText(`We sent a code to ${newEmail}`)).toBeVisible();
+  await getField(app, '6-digit code').fill(await readLatestCode(newEmail));
+  await expect(getHeading(app, 'Account')).toBeVisible();
+  await expect(app.getText(newEmail, { exact: true })).toBeVisible();
+  await app.syncAccount();
+  expect(await readActiveUserId(app)).toBe(account.userId);
+  expect((await sharedContext.firestore.doc(`users/${account.userId}`).get()).get('email')).toBe(
+    newEmail,
+  );
+
+  await app.getButton(/^Password/).click();
+  await app.getButton('Send link').click();
+  await expect
+    .poll(async () => (await readInbox(newEmail)).links)
+    .toMatchObject([{ requestType: 'PASSWORD_RESET' }]);
+});
+
+test('signs out everywhere, and stays signed in when that request fails', async ({
+  app,
+  createApp,
+}) => {
+  const account = await createTestAccount();
+  const otherApp = await createApp();
+  await Promise.all([openAccount(app, account), openAccount(otherApp, account)]);
+  await app.setBackendFault('unreachable');
+  await app.getButton('Sign out everywhere').click();
+  await app.getButton('Sign out').click();
+  await expect(app.page.getByRole('dialog')).toContainText('Couldn’t reach Alun');
+  await app.expectAccessible();
+  await app.getButton('Cancel').click();
+  expect(await readActiveUserId(app)).toBe(account.userId);
+
+  await app.setBackendFault(null);
+  await waitUntilNextSecond();
+  await signOutEverywhere(app);
+  await otherApp.syncAccount();
+  await expect(otherApp.getText('You’re signed out')).toBeVisible();
+});
+
+test('shows the account at launch while Firebase Auth is stalled or the phone is offline', async ({
+  app,
+}) => {
+  const account = await createTestAccount();
+  await openAccount(app, account);
+  await app.setBackendFault('stalled');
+  await app.setDeviceFaults({ isAirplaneMode: true });
+  await app.restartApp();
+  await app.openScreen('Account');
+  await expect(app.getText(account.email)).toBeVisible();
+  await expect(app.getText('You’re offline')).toBeVisible();
+  expect(
+    await app.page.evaluate(() => window.alunDev.runtime.services.firebase.auth.currentUser),
+  ).toBeNull();
+});

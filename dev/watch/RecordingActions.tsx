@@ -8,9 +8,18 @@ import { navigationRef } from '@/navigation/navigationRef';
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { space, textStyles } from '@/theme';
 import { loadSampleData } from '../samples/sampleData';
+import type { ActiveRecording } from './recorder';
 import type { WatchSimulator } from './simulator';
 
 type Props = { simulator: WatchSimulator; runtime: AppRuntime };
+
+function getRecordingHint({ lastWave, progress }: ActiveRecording): string {
+  if (lastWave !== null)
+    return 'Playback runs in real time while the last wave shows. Tap the watch to go on.';
+  return progress === 1
+    ? 'The track has finished. Press End on the watch to send it to the phone.'
+    : 'Catch a wave or two, then press End on the watch to send them to the phone.';
+}
 
 function Hint({ text }: { text: string }): ReactElement {
   return (
@@ -59,13 +68,7 @@ export function RecordingActions({ simulator: { recorder, queue }, runtime }: Pr
     } as const;
     return (
       <>
-        <Hint
-          text={
-            isFinished
-              ? 'The track has finished. Press End on the watch to send it to the phone.'
-              : 'Catch a wave or two, then press End on the watch to send them to the phone.'
-          }
-        />
+        <Hint text={getRecordingHint(recording)} />
         <ProgressBar label="Playback progress" fraction={recording.progress} />
         <View style={styles.buttons}>
           <PillButton

@@ -88,35 +88,23 @@ export class Recorder {
     if (recording !== null) return;
     const id = crypto.randomUUID();
     const waterTempC = favourite?.waterTempC ?? DEFAULT_WATER_TEMP_C;
-    this.state.setState({
-      result: null,
-      recording: {
-        id,
-        userId: this.queue.state.getState().context?.userId ?? null,
-        spotId: favourite?.spotId ?? null,
-        surf: trackName === null ? { id, spot, waveCount: GENERATED_WAVE_COUNT, waterTempC } : null,
-        elapsedS: 0,
-        progress: 0,
-        waveCount: 0,
-        hasFix: false,
-        lastWave: null,
-      },
+    await this.playRecording({
+      id,
+      userId: this.queue.state.getState().context?.userId ?? null,
+      spotId: favourite?.spotId ?? null,
+      surf: trackName === null ? { id, spot, waveCount: GENERATED_WAVE_COUNT, waterTempC } : null,
+      elapsedS: 0,
+      progress: 0,
+      waveCount: 0,
+      hasFix: false,
+      lastWave: null,
     });
-    await this.resumeRecording();
   }
 
   /** Continues from the checkpoint, if there is one. */
   async resumeRecording(): Promise<void> {
     const { recording } = this.state.getState();
-    if (recording === null) return;
-    this.playback = new SensorPlayback(
-      recording.surf === null
-        ? parseTrackFile(await this.directory.readFile(STORED_TRACK_NAME))
-        : generateSurf(recording.surf),
-    );
-    this.playback.advanceToEnd(recording.elapsedS);
-    this.tickedAt = this.clock.getTime();
-    this.timer = setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
+    if (recording !== null) await this.playRecording(recording);
   }
 
   skipToNextWave(): void {
@@ -146,6 +134,19 @@ export class Recorder {
       playback.createRecording({ id, spotId, endedAt: this.clock.getTime() }),
     );
     this.state.setState({ recording: null, result });
+  }
+
+  private async playRecording(recording: ActiveRecording): Promise<void> {
+    this.playback = new SensorPlayback(
+      recording.surf === null
+        ? parseTrackFile(await this.directory.readFile(STORED_TRACK_NAME))
+        : generateSurf(recording.surf),
+    );
+    this.playback.advanceToEnd(recording.elapsedS);
+    this.tickedAt = this.clock.getTime();
+    clearInterval(this.timer);
+    this.timer = setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
+    this.state.setState({ recording, result: null });
   }
 
   private handleTick(): void {

@@ -5,13 +5,14 @@ import type { FailedFile } from '@/sync/watch/receiveFiles';
 import { useFileScan } from './useFileScan';
 import { useWatchSyncInstance } from './useWatchSyncInstance';
 
+/** When the files of one session fail for several reasons, the first of these is shown. */
 const FAILURE_REASONS = [
-  'watchFileCorrupt',
-  'watchFileVersionUnsupported',
   'storageWriteFailed',
+  'watchFileVersionUnsupported',
+  'watchFileCorrupt',
 ] as const;
 
-export interface FailedTransfer {
+interface FailedTransfer {
   sessionId: string;
   reason: (typeof FAILURE_REASONS)[number] | 'unknown';
 }
@@ -26,16 +27,24 @@ interface FailedTransfers {
 
 const emptyStore = createStore<FailedFile[]>(() => []);
 
+function groupBySession(files: FailedFile[]): FailedTransfer[] {
+  return [...new Set(files.map(({ sessionId }) => sessionId))].map((sessionId) => {
+    const reasons = files
+      .filter((file) => file.sessionId === sessionId)
+      .map(({ error }) => getErrorReason(error));
+    return {
+      sessionId,
+      reason: FAILURE_REASONS.find((reason) => reasons.includes(reason)) ?? 'unknown',
+    };
+  });
+}
+
 export function useFailedTransfers(): FailedTransfers {
   const watchSync = useWatchSyncInstance();
   const failedFiles = useStore(watchSync?.failedFiles ?? emptyStore);
   const { mutate, isPending } = useMutation({ mutationFn: useFileScan() });
-  const errors = new Map(failedFiles.map(({ sessionId, error }) => [sessionId, error]));
   return {
-    transfers: [...errors].map(([sessionId, error]) => ({
-      sessionId,
-      reason: FAILURE_REASONS.find((reason) => reason === getErrorReason(error)) ?? 'unknown',
-    })),
+    transfers: groupBySession(failedFiles),
     isRetrying: isPending,
     retryTransfers: () => mutate(),
     discardTransfer: async (sessionId) => watchSync?.discardFiles(sessionId),

@@ -50,12 +50,7 @@ export function PlaybackControls({ recorder }: Props): ReactElement {
           {trackName}
         </Typography>
       )}
-      {error !== null && !isRecording && (
-        <Banner
-          tone="danger"
-          message={`${error.message} Expected columns: time_s, lat, lon, and optionally speed_mps and accuracy_m.`}
-        />
-      )}
+      {error !== null && !isRecording && <Banner tone="danger" message={error.message} />}
     </>
   );
 }

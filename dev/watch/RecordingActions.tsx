@@ -73,7 +73,7 @@ export function RecordingActions({ simulator: { recorder, queue }, runtime }: Pr
         <View style={styles.buttons}>
           <PillButton
             {...buttonProps}
-            label="Next wave"
+            label="Skip to wave"
             onPress={() => recorder.skipToNextWave()}
           />
           <PillButton {...buttonProps} label="Skip to end" onPress={() => recorder.skipToEnd()} />
@@ -112,5 +112,5 @@ export function RecordingActions({ simulator: { recorder, queue }, runtime }: Pr
 const styles = StyleSheet.create({
   hint: { minHeight: 2 * textStyles.small.lineHeight },
   buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: space.sm },
 });

@@ -11,7 +11,7 @@ import type { KeyValueStore } from '@/services/keyValueStore';
 import { generateSurf, type SurfOptions } from '../samples/generatedSurf';
 import { SensorPlayback } from '../samples/sensorPlayback';
 import { SimulatedDirectory } from './simulatedDirectory';
-import { parseTrackFile, readTrackFile } from './trackFile';
+import { parseTrackText, readTrackText } from './trackFile';
 import type { TransferQueue } from './transferQueue';
 
 const TICK_INTERVAL_MS = 100;
@@ -78,7 +78,7 @@ export class Recorder {
 
   /** Rejects, and keeps the previous source, when `file` is not a track CSV. */
   async selectTrack(file: PickedFile): Promise<void> {
-    await this.directory.writeFile(STORED_TRACK_NAME, await readTrackFile(file));
+    await this.directory.writeFile(STORED_TRACK_NAME, await readTrackText(file));
     this.state.setState({ trackName: file.name, result: null });
   }
 
@@ -139,7 +139,7 @@ export class Recorder {
   private async playRecording(recording: ActiveRecording): Promise<void> {
     this.playback = new SensorPlayback(
       recording.surf === null
-        ? parseTrackFile(await this.directory.readFile(STORED_TRACK_NAME))
+        ? parseTrackText(await this.directory.readFile(STORED_TRACK_NAME))
         : generateSurf(recording.surf),
     );
     this.playback.advanceToEnd(recording.elapsedS);

@@ -98,8 +98,8 @@ describe('simulated recorder', () => {
   });
 
   it.each([
-    ['has no time_s column', createPickedFile('<gpx></gpx>')],
-    ['has no data rows', createPickedFile('time_s,lat,lon\n')],
+    ['header with the columns time_s, lat, lon', createPickedFile('<gpx></gpx>')],
+    ['no row has a time_s value', createPickedFile('time_s,lat,lon\n')],
     ['line 2: lat value "south" is not a number', createPickedFile('time_s,lat,lon\n0,south,115')],
     ['exceeds', createPickedFile('', 30e6)],
   ])('refuses a track file with the message "%s"', async (message, file) => {

@@ -61,7 +61,7 @@ export const watch = defineMessages({
       otherAccount:
         'A watch session was saved for the account that recorded it. Sign in to that account to see it.',
       guest:
-        'A watch session recorded without an account was saved on this phone. Sign out to see it.',
+        'A watch session from before you signed in has arrived. Move it into your account under Profile → Account.',
     },
     failures: {
       heading: 'Needs attention',
@@ -153,7 +153,7 @@ export const watch = defineMessages({
       otherAccount:
         'Sesi dari jam disimpan untuk akun yang merekamnya. Masuk ke akun itu untuk melihatnya.',
       guest:
-        'Sesi dari jam yang direkam tanpa akun disimpan di ponsel ini. Keluar dari akun untuk melihatnya.',
+        'Ada sesi dari jam yang direkam sebelum kamu masuk. Pindahkan ke akunmu lewat Profil → Akun.',
     },
     failures: {
       heading: 'Perlu perhatian',

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SectionHeading } from '@/components/SectionHeading';
+import { SupportedWatches } from '@/components/watch/SupportedWatches';
 import { useWatchConnection } from '@/hooks/watch/useWatchConnection';
 import type { ScreenProps } from '@/navigation/routes';
 import { FailedTransferList } from './FailedTransferList';
@@ -38,19 +39,7 @@ export function WatchScreen({ navigation }: ScreenProps<'Watch'>): ReactElement 
         </>
       )}
       <SectionHeading title={t('devices.heading')} />
-      <ListGroup>
-        <ListRow
-          icon="watch-variant"
-          title={t('devices.apple.title')}
-          subtitle={t('devices.apple.text')}
-        />
-        <ListRow
-          icon="file-import-outline"
-          title={t('devices.other.title')}
-          subtitle={t('devices.other.text')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Sessions' })}
-        />
-      </ListGroup>
+      <SupportedWatches onOpenSessions={() => navigation.popTo('Tabs', { screen: 'Sessions' })} />
     </ScreenLayout>
   );
 }

@@ -31,6 +31,8 @@ const ALLOWED_OPERATIONS = {
   'forecasts/uluwatu': {},
   'forecastOverrides/a': {},
   'mapSummaries/a': {},
+  'catalogues/a': {},
+  'users/owner/signIn/ownership': {},
   'purchases/a': {},
   'signInCodes/a': {},
   'passkeyChallenges/a': {},

@@ -1,18 +1,16 @@
-import { getErrorReason } from '@alun/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import type { ForecastStatus } from '@/hooks/forecast/useForecasts';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { colors, gradients } from '@/theme';
 import { forecastSizes } from '@/theme/forecast';
-import { Banner } from '../Banner';
 import { MessageView } from '../MessageView';
 import { PillButton } from '../PillButton';
 import { ScreenLayout } from '../ScreenLayout';
 import { Spinner } from '../Spinner';
+import { ConnectionBanner } from '../spots/ConnectionBanner';
 
 type StatusProps = { status: ForecastStatus };
 
@@ -21,15 +19,6 @@ type Props = StatusProps & {
   /** Null when there is no forecast to show. */
   children: ReactElement | null;
 };
-
-function CacheBanner({ status: { error } }: StatusProps): ReactElement | null {
-  const { t } = useTranslation('forecast');
-  const isOnline = useIsOnline();
-  if (!isOnline) return <Banner icon="cloud-off-outline" message={t('cache.offline')} />;
-  if (error === null) return null;
-  const isUnsaved = getErrorReason(error) === 'storageWriteFailed';
-  return <Banner tone="warning" message={t(isUnsaved ? 'cache.unsaved' : 'cache.stale')} />;
-}
 
 function MissingForecast({ status }: StatusProps): ReactElement {
   const { t } = useTranslation(['forecast', 'common']);
@@ -49,6 +38,7 @@ function MissingForecast({ status }: StatusProps): ReactElement {
 
 /** The frame of a spot's screens: the gradient, pull-to-refresh, and every state without data. */
 export function ForecastLayout({ header, status, children }: Props): ReactElement {
+  const { t } = useTranslation('forecast');
   return (
     <ScreenLayout
       header={header}
@@ -63,7 +53,15 @@ export function ForecastLayout({ header, status, children }: Props): ReactElemen
         />
       }
     >
-      {children === null ? <MissingForecast status={status} /> : <CacheBanner status={status} />}
+      {children === null ? (
+        <MissingForecast status={status} />
+      ) : (
+        <ConnectionBanner
+          offlineMessage={t('offline')}
+          error={status.error}
+          onRetry={status.refreshForecasts}
+        />
+      )}
       {children}
     </ScreenLayout>
   );

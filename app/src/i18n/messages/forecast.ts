@@ -48,11 +48,7 @@ export const forecast = defineMessages({
       succeeded: 'You have the latest forecast.',
       failed: 'Couldn’t update the forecast.',
     },
-    cache: {
-      offline: 'You’re offline. This is the forecast saved on your phone.',
-      stale: 'Couldn’t get a newer forecast. This is the one saved on your phone.',
-      unsaved: 'Couldn’t save this forecast for offline use. Free up some storage on your phone.',
-    },
+    offline: 'You’re offline. This is the forecast saved on your phone.',
     missing: {
       offlineTitle: 'No forecast offline',
       title: 'No forecast for this spot yet',
@@ -159,11 +155,7 @@ export const forecast = defineMessages({
       succeeded: 'Ini sudah prakiraan terbaru.',
       failed: 'Prakiraan tidak bisa diperbarui.',
     },
-    cache: {
-      offline: 'Kamu sedang offline. Ini prakiraan yang tersimpan di ponselmu.',
-      stale: 'Prakiraan terbaru tidak bisa diambil. Ini yang tersimpan di ponselmu.',
-      unsaved: 'Prakiraan ini tidak bisa disimpan untuk offline. Kosongkan sebagian penyimpanan.',
-    },
+    offline: 'Kamu sedang offline. Ini prakiraan yang tersimpan di ponselmu.',
     missing: {
       offlineTitle: 'Tidak ada prakiraan offline',
       title: 'Belum ada prakiraan untuk spot ini',

@@ -6,6 +6,7 @@ import { ForecastLayout } from '@/components/forecast/ForecastLayout';
 import { RefreshBar } from '@/components/forecast/RefreshBar';
 import { UnlistedSpot } from '@/components/forecast/UnlistedSpot';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { formatSpotLocation } from '@/components/spots/spotLocation';
 import { useSpotForecast } from '@/hooks/forecast/useSpotForecast';
 import { useNow } from '@/hooks/useClock';
 import { usePlan } from '@/hooks/usePlan';
@@ -43,7 +44,7 @@ function SpotForecastView({ spot }: { spot: Spot }): ReactElement {
         <>
           <ScreenHeader
             title={spot.name}
-            subtitle={[...new Set([spot.area, spot.region])].join(' · ')}
+            subtitle={formatSpotLocation(spot)}
             actions={<FavouriteToggle spotId={spot.id} />}
           />
           {forecast && (

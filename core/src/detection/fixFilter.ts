@@ -1,4 +1,6 @@
-import { KMH_PER_MPS, roundTo, type Position } from '../common';
+import type { Position } from '../common/geo';
+import { roundTo } from '../common/math';
+import { KMH_PER_MPS } from '../common/units';
 import {
   MAX_ACCURACY_M,
   MAX_WAVE_SPEED_KMH,

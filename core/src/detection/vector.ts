@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Position } from '../common';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Position } from '../common/geo';
 
 /** A vector in the local horizontal plane. */
 export interface Vector {

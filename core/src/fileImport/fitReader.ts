@@ -1,6 +1,6 @@
 import FitParser from 'fit-file-parser';
 import { FitEncoder } from 'fit-file-parser/encoder';
-import type { FilePoint, PointBatch } from './filePoint';
+import { CHUNK_BYTE_COUNT, type FilePoint, type PointBatch } from './filePoint';
 import { DATA_SIZE_OFFSET, splitFitFile } from './fitSegments';
 import { FileImportError } from './importError';
 
@@ -18,13 +18,27 @@ export function* readFitPoints(bytes: Uint8Array): Generator<PointBatch> {
       `the file is truncated: it has ${bytes.length} bytes, and its header declares ${dataByteCount} of data`,
     );
   }
-  const content = bytes.subarray(0, crcOffset);
-  if (FitEncoder.calculateCRC(content) !== view.getUint16(crcOffset, true)) {
-    throw new FileImportError('corrupt', 'the FIT checksum does not match the data');
-  }
-  for (const { buffer, endOffset } of splitFitFile(content)) {
+  yield* verifyChecksum(bytes.subarray(0, crcOffset + CRC_BYTE_COUNT));
+  for (const { buffer, endOffset } of splitFitFile(bytes.subarray(0, crcOffset))) {
     yield { points: decodeRecords(buffer), endOffset };
   }
+}
+
+/**
+ * This CRC continues across chunks when its value is XORed into the next chunk's first two bytes.
+ * It is 0 over an intact file including its stored CRC, and zero padding keeps it 0.
+ */
+function* verifyChecksum(file: Uint8Array): Generator<PointBatch> {
+  const chunk = new Uint8Array(CHUNK_BYTE_COUNT);
+  const view = new DataView(chunk.buffer);
+  let crc = 0;
+  for (let offset = 0; offset < file.length; offset += CHUNK_BYTE_COUNT) {
+    chunk.fill(0).set(file.subarray(offset, offset + CHUNK_BYTE_COUNT));
+    view.setUint16(0, view.getUint16(0, true) ^ crc, true);
+    crc = FitEncoder.calculateCRC(chunk);
+    yield { points: [], endOffset: 0 };
+  }
+  if (crc !== 0) throw new FileImportError('corrupt', 'the FIT checksum does not match the data');
 }
 
 function decodeRecords(buffer: ArrayBuffer): FilePoint[] {

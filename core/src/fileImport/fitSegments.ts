@@ -1,8 +1,9 @@
 import { CHUNK_BYTE_COUNT } from './filePoint';
 import { FileImportError } from './importError';
 
-/** Over ten messages a second for the longest session. It bounds the decoder's time and memory. */
+// Over 10 messages and 90 fields a second for 12 hours. They bound the decoder's time and memory.
 const MAX_FIT_MESSAGE_COUNT = 500_000;
+const MAX_FIT_FIELD_COUNT = 4_000_000;
 
 export const DATA_SIZE_OFFSET = 4;
 const COMPRESSED_TIMESTAMP_FLAG = 0x80;
@@ -16,6 +17,7 @@ const TIMESTAMP_BYTE_COUNT = 4;
 interface MessageDefinition {
   bytes: Uint8Array;
   dataByteCount: number;
+  fieldCount: number;
   hasTimestamp: boolean;
 }
 
@@ -34,11 +36,12 @@ export function* splitFitFile(bytes: Uint8Array): Generator<FitSegment> {
   let prefix = [fileHeader];
   let startOffset = fileHeader.length;
   let offset = startOffset;
+  let fieldCount = 0;
   for (let messageCount = 1; offset < bytes.length; messageCount += 1) {
-    if (messageCount > MAX_FIT_MESSAGE_COUNT) {
+    if (messageCount > MAX_FIT_MESSAGE_COUNT || fieldCount > MAX_FIT_FIELD_COUNT) {
       throw new FileImportError(
         'tooLarge',
-        `message count exceeds MAX_FIT_MESSAGE_COUNT (${MAX_FIT_MESSAGE_COUNT})`,
+        `the file exceeds MAX_FIT_MESSAGE_COUNT (${MAX_FIT_MESSAGE_COUNT}) or MAX_FIT_FIELD_COUNT (${MAX_FIT_FIELD_COUNT})`,
       );
     }
     const header = readByte(bytes, offset);
@@ -66,6 +69,7 @@ export function* splitFitFile(bytes: Uint8Array): Generator<FitSegment> {
     }
     const omittedByteCount = isCompressed && definition.hasTimestamp ? TIMESTAMP_BYTE_COUNT : 0;
     offset += 1 + definition.dataByteCount - omittedByteCount;
+    fieldCount += definition.fieldCount;
   }
   yield { buffer: joinParts([...prefix, bytes.subarray(startOffset)]), endOffset: bytes.length };
 }
@@ -74,15 +78,17 @@ function readDefinition(bytes: Uint8Array): MessageDefinition {
   const tableCount = (readByte(bytes, 0) & DEVELOPER_FIELDS_FLAG) === 0 ? 1 : 2;
   let offset = FIELD_COUNT_OFFSET;
   let dataByteCount = 0;
+  let fieldCount = 0;
   let hasTimestamp = false;
   for (let tableIndex = 0; tableIndex < tableCount; tableIndex += 1) {
     const endOffset = offset + 1 + readByte(bytes, offset) * FIELD_DEFINITION_BYTE_COUNT;
     for (offset += 1; offset < endOffset; offset += FIELD_DEFINITION_BYTE_COUNT) {
       hasTimestamp ||= tableIndex === 0 && readByte(bytes, offset) === TIMESTAMP_FIELD_NUMBER;
       dataByteCount += readByte(bytes, offset + 1);
+      fieldCount += 1;
     }
   }
-  return { bytes: bytes.subarray(0, offset), dataByteCount, hasTimestamp };
+  return { bytes: bytes.subarray(0, offset), dataByteCount, fieldCount, hasTimestamp };
 }
 
 function readByte(bytes: Uint8Array, offset: number): number {

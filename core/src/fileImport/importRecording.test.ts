@@ -126,6 +126,12 @@ describe('refused files', () => {
       FIT.map((byte, index) => (index === 500 ? ~byte : byte)),
     ],
     ['mismatched tags', 'corrupt', editGpx(/<\/time>/, '</ele>')],
+    ['100 nested elements', 'corrupt', encodeText('<gpx>'.repeat(100))],
+    [
+      '301 attributes',
+      'corrupt',
+      editGpx(/<trk>/, `<trk ${SAMPLES.map((_, index) => `a${index}=""`).join(' ')}>`),
+    ],
     ['a planned route', 'noTimes', editGpx(/<time>[^<]+<\/time>/g, '')],
     ['ambiguous dates', 'noTimes', editGpx(/2026-07-(\d\d)T/g, '07/$1/2026 ')],
     [

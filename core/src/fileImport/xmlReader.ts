@@ -3,8 +3,9 @@ import sax from 'sax';
 import { CHUNK_BYTE_COUNT, type FilePoint, type PointBatch } from './filePoint';
 import { FileImportError } from './importError';
 
-/** GPX and TCX nest about ten elements deep. The limit bounds the parser's stack. */
+// Far above what GPX and TCX use. They bound the parser's memory.
 const MAX_ELEMENT_DEPTH = 64;
+const MAX_ATTRIBUTE_COUNT = 256;
 const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:[.,]\d+)?(Z|[+-]\d\d(?::?\d\d)?)?$/;
 
 // Names are in lower case and without their namespace prefix, which varies between exporters.
@@ -42,20 +43,22 @@ function createPointParser(onPoint: (point: FilePoint) => void): PointParser {
   const parser = sax.parser(true);
   let hasRoot = false;
   let depth = 0;
+  let attributeCount = 0;
   let point: FilePoint | null = null;
   let text = '';
 
+  parser.onattribute = () => {
+    attributeCount += 1;
+    if (attributeCount > MAX_ATTRIBUTE_COUNT)
+      throwParseError(`attribute count exceeds ${MAX_ATTRIBUTE_COUNT}`);
+  };
   parser.onopentag = (tag) => {
     const name = normalizeName(tag.name);
     if (!hasRoot && !ROOT_NAMES.includes(name)) throw createFormatError();
     hasRoot = true;
     depth += 1;
-    if (depth > MAX_ELEMENT_DEPTH) {
-      throw new FileImportError(
-        'corrupt',
-        `XML depth exceeds MAX_ELEMENT_DEPTH (${MAX_ELEMENT_DEPTH})`,
-      );
-    }
+    if (depth > MAX_ELEMENT_DEPTH) throwParseError(`element depth exceeds ${MAX_ELEMENT_DEPTH}`);
+    attributeCount = 0;
     text = '';
     if (!POINT_NAMES.includes(name)) return;
     point = { time: null, lat: null, lon: null, speedMps: null, waterTempC: null };
@@ -75,14 +78,15 @@ function createPointParser(onPoint: (point: FilePoint) => void): PointParser {
     onPoint(point);
     point = null;
   };
-  parser.onerror = (error) => {
+  parser.onerror = (error) => throwParseError(error.message.replace(/\n.*/g, ''));
+
+  function throwParseError(description: string): never {
     if (!hasRoot) throw createFormatError();
-    const [description] = error.message.split('\n');
     throw new FileImportError(
       'corrupt',
       `malformed XML on line ${parser.line + 1}: ${description}`,
     );
-  };
+  }
 
   return {
     write: (chunk) => parser.write(chunk),

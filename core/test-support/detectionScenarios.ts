@@ -1,6 +1,6 @@
 import type { TrackSample } from '../src/detection';
 import type { DetectorExclusionReason } from '../src/sessions';
-import { buildTrack, offsetSample, repeatLegs, type Leg } from './syntheticTrack';
+import { buildTrack, offsetSample, repeatLegs, TRACK_ORIGIN, type Leg } from './syntheticTrack';
 
 /** Expected values follow from the legs of the track. */
 export type ExpectedRide = [startS: number, endS: number, kind: 'wave' | DetectorExclusionReason];
@@ -84,6 +84,8 @@ const FAULT_SCENARIOS: Scenario[] = [
   { title: 'counts a ride whose positions update every other sample', samples: buildTrack([REST, [1, 18], ...repeatLegs(5, [[1, 0], [1, 36]]), REST]), expectedRides: [[10, 21, 'wave']], expectedTopSpeedKmh: 18 },
   { title: 'counts a ride sampled every 5 s', samples: buildTrack([REST, WAVE, REST], { intervalS: 5 }), expectedRides: [[10, 20, 'wave']], expectedDistanceM: 50 },
   { title: 'starts a ride after the dropout that precedes it', samples: buildTrack([REST, WAVE, REST], { hasDeviceSpeed: true }).filter(({ timeS }) => timeS < 3 || timeS > 10), expectedRides: [[11, 20, 'wave']] },
+  { title: 'discards position jumps at rest', samples: buildTrack([REST, [2, 300], [2, 300, 180], REST]), expectedRides: [] },
+  createFaultScenario('is unaffected by a sample from before the session', [0, 0], (sample) => [{ ...sample, timeS: -5 }, sample]),
   { title: 'excludes a ride that is mostly jumps', samples: buildTrack([REST, ...repeatLegs(3, [[1, 200, 90], [1, 20]]), REST]), expectedRides: [[10, 16, 'gpsError']] },
 ];
 
@@ -112,6 +114,7 @@ const NOISE_SCENARIOS: Scenario[] = [
   { title: 'counts a short ride towards the shore and excludes one out to sea', samples: buildTrack([PADDLE_OUT, [7, 18, 180], REST, [7, 18], REST], NOISY), expectedRides: [[80, 87, 'paddling'], [97, 104, 'wave']] },
   { title: 'counts 10 s of planing in any direction', samples: buildTrack([PADDLE_OUT, [10, 20, 180], REST], NOISY), expectedRides: [[80, 90, 'wave']] },
   { title: 'counts a left and a right along the shore', samples: buildTrack([PADDLE_OUT, [9, 20, 80], [20, 0], [9, 20, 280], REST], NOISY), expectedRides: [[80, 89, 'wave'], [109, 118, 'wave']] },
+  { title: 'counts 8 s of planing from where the session began, with no known heading', samples: buildTrack([PADDLE_OUT, [80, 3.6], [8, 20, 90], REST], NOISY).map((sample) => (sample.timeS === 160 ? { ...sample, ...TRACK_ORIGIN } : sample)), expectedRides: [[160, 168, 'wave']] },
   { title: 'excludes a short ride right after a wave', samples: buildTrack([PADDLE_OUT, WAVE, [5, 0], [7, 18], REST], NOISY), expectedRides: [[80, 90, 'wave'], [95, 102, 'paddling']] },
   { title: 'requires more planing after a current at ride speed', samples: buildTrack([PADDLE_OUT, [20, 10, 180], REST, [6, 18], [20, 0], [8, 18], REST], NOISY), expectedRides: [[80, 100, 'paddling'], [110, 116, 'paddling'], [136, 144, 'wave']] },
   { title: 'excludes a single step across a dropout', samples: buildTrack([PADDLE_OUT, [8, 40], REST], NOISY).filter(({ timeS }) => timeS <= 80 || timeS >= 88), expectedRides: [[80, 88, 'gpsError']] },

@@ -16,7 +16,7 @@ import {
   TRACK_SOURCE_ID,
 } from '@/services/map/mapLayers';
 import type { MapViewProps } from '@/services/map/mapView';
-import { colors, fonts, space, textStyles } from '@/theme';
+import { colors, fonts, radii, space, textStyles } from '@/theme';
 import { COASTLINE_ATTRIBUTION, COASTLINE_STYLE } from './coastlineStyle';
 import { MapLibreAnnotation } from './MapLibreAnnotation';
 
@@ -142,7 +142,7 @@ export function MapLibreCanvas({
       <Typography
         variant="small"
         color="textSecondary"
-        style={[styles.attribution, { bottom: bottomInset + space.xxs }]}
+        style={[styles.attribution, { bottom: bottomInset + space.xs }]}
       >
         {COASTLINE_ATTRIBUTION}
       </Typography>
@@ -154,7 +154,10 @@ const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, backgroundColor: colors.mapWater },
   attribution: {
     position: 'absolute',
-    right: space.md,
+    right: space.sm,
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.scrim,
+    borderRadius: radii.pill,
     fontSize: textStyles.tabLabel.fontSize,
     pointerEvents: 'none',
   },

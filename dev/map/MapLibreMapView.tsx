@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MessageView } from '@/components/MessageView';
 import type { MapViewProps } from '@/services/map/mapView';
 
@@ -17,11 +18,13 @@ function detectWebGlSupport(): boolean {
 export function MapLibreMapView(props: MapViewProps): ReactElement {
   if (!detectWebGlSupport()) {
     return (
-      <MessageView
-        icon="map-outline"
-        title="This browser can’t draw the map"
-        message="Turn on WebGL to see it."
-      />
+      <View style={StyleSheet.absoluteFill}>
+        <MessageView
+          icon="map-outline"
+          title="This browser can’t draw the map"
+          message="Turn on WebGL to see it."
+        />
+      </View>
     );
   }
   // An inline require evaluates MapLibre and decodes the coastline at the first map instead of at

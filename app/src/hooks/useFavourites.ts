@@ -28,3 +28,12 @@ export function useFavourites(): FavouriteSpot[] {
     [record, spots, favouriteCount],
   );
 }
+
+/** The spots of the favourites that get a forecast: within the plan's limit, and active. */
+export function useActiveFavouriteSpots(): Spot[] {
+  const favourites = useFavourites();
+  return useMemo(
+    () => favourites.flatMap(({ spot, isLocked }) => (spot?.active && !isLocked ? spot : [])),
+    [favourites],
+  );
+}

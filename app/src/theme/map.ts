@@ -20,6 +20,7 @@ export const mapSizes = {
   sheetGripWidth: 40,
   collapsedSheetHeight: 84,
   listSheetHeight: 264,
-  previewSheetHeight: 372,
+  /** An estimate for placing the camera; the sheet itself fits its content. */
+  previewSheetHeight: 332,
   minViewportHeight: 24,
 } as const;

@@ -1,5 +1,5 @@
 import type { CurrentConditions, Position, Spot } from '@alun/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,12 +17,7 @@ type Props = {
   onPress: (spot: Spot) => void;
 };
 
-export const SpotRow = memo(function SpotRow({
-  spot,
-  conditions,
-  origin,
-  onPress,
-}: Props): ReactElement {
+export function SpotRow({ spot, conditions, origin, onPress }: Props): ReactElement {
   const { t } = useTranslation('forecast');
   const { formatHeight } = useFormat();
   const rating = conditions?.rating ?? null;
@@ -45,7 +40,7 @@ export const SpotRow = memo(function SpotRow({
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -15,8 +15,8 @@ type Props = {
 };
 
 export function SpotTitle({ spot, variant = 'heading', color, origin }: Props): ReactElement {
-  const { formatDistance } = useFormat();
-  const distance = origin ? `${formatDistance(computeDistanceM(origin, spot)).text} · ` : '';
+  const { formatLongDistance } = useFormat();
+  const distance = origin ? `${formatLongDistance(computeDistanceM(origin, spot)).text} · ` : '';
   return (
     <View style={styles.title}>
       <Typography variant={variant} color={color} numberOfLines={2}>

@@ -32,7 +32,8 @@ export const favourites = defineMessages({
     },
     unknown: {
       name: 'Unknown spot',
-      message: 'This spot isn’t on this phone’s map. If it’s new, it will appear after an update.',
+      message:
+        'This spot isn’t on this phone’s map. A new one appears when the map next refreshes.',
     },
     rejected: 'Couldn’t add {{names}}: your account had already reached its limit of favourites.',
     unreadable: 'Couldn’t read the favourites saved on this phone. Add them again from the map.',
@@ -72,7 +73,7 @@ export const favourites = defineMessages({
     },
     unknown: {
       name: 'Spot tidak dikenal',
-      message: 'Spot ini belum ada di peta ponsel ini. Jika baru, spot muncul setelah pembaruan.',
+      message: 'Spot ini belum ada di peta ponsel ini. Spot baru muncul saat peta diperbarui.',
     },
     rejected: 'Tidak bisa menambahkan {{names}}: akunmu sudah mencapai batas favorit.',
     unreadable: 'Favorit di ponsel ini tidak bisa dibaca. Tambahkan lagi dari peta.',

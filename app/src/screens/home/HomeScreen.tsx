@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
   useScrollToTop(listRef);
   const favourites = useFavourites();
   const { forecastsBySpotId, isLoading, isRefreshing, error, refreshForecasts } =
-    useFavouriteForecasts(favourites);
+    useFavouriteForecasts();
   const [heroSpotId] = forecastsBySpotId.keys();
   const firstLockedFavourite = favourites.find(({ isLocked }) => isLocked);
   return (

@@ -1,6 +1,6 @@
 import type { Position, Spot } from '@alun/core';
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
@@ -43,6 +43,10 @@ export function SpotListSheet({
 }: Props): ReactElement {
   const { t } = useTranslation('map');
   const isExpanded = snapIndex === EXPANDED_SNAP_INDEX;
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [spots]);
   return (
     <SheetFrame
       index={snapIndex}
@@ -69,6 +73,8 @@ export function SpotListSheet({
         <RatingLegend />
       </View>
       <BottomSheetFlatList
+        ref={listRef}
+        testID="spot-list"
         data={spots}
         extraData={conditionsBySpotId}
         renderItem={({ item }: { item: Spot }) => (
@@ -106,6 +112,6 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  list: { paddingHorizontal: space.xs, paddingBottom: space.lg },
+  list: { paddingHorizontal: space.xs, paddingBottom: space.lg, backgroundColor: colors.canvas },
   separator: { height: sizes.hairline, marginHorizontal: space.lg, backgroundColor: colors.border },
 });

@@ -14,8 +14,8 @@ import {
 import { useThrottledCamera } from './useThrottledCamera';
 import { computeFittedCamera, computeViewportBounds, type ViewportSize } from './viewport';
 
-/** Indonesia's Indian Ocean coast, from Nias to Sumba; the margin adds Aceh and Rote. */
-const INITIAL_BOUNDS: Bounds = { west: 97.5, south: -10, east: 121, north: 2 };
+/** Indonesia's Indian Ocean coast, from Simeulue to Sumba; the margin adds Aceh and Rote. */
+const INITIAL_BOUNDS: Bounds = { west: 96.5, south: -10, east: 121.5, north: 2 };
 
 interface SpotCamera {
   camera: MapCamera;

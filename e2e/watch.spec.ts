@@ -127,7 +127,14 @@ test('each transfer fault is explained and loses nothing', async ({ app, page })
 
   await getRangeSwitch(page).click();
   await expect(app.getText('Paired', { exact: true })).toBeVisible();
-  await selectOption(page, 'Newer version');
+  await selectOption(page, 'Fail');
+  await Promise.all([
+    expect(app.getText('Couldn’t receive a session')).toBeVisible(),
+    getRangeSwitch(page).click(),
+  ]);
+
+  await getRangeSwitch(page).click();
+  await selectOption(page, 'Newer');
   await getRangeSwitch(page).click();
   await expect(app.getText('A session needs a newer Alun')).toBeVisible();
 

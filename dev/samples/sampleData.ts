@@ -34,13 +34,18 @@ export async function loadSampleData(storage: AccountStorage): Promise<number> {
   const now = storage.clock.getTime();
   const { sessionCount } =
     PLAN_LIMITS[getEffectivePlan(storage.profile.getState().entitlement, now)];
+  // Under free retention the samples predate every stored session, so they are pruned first.
+  const [oldest] = await storage.sessions.readSessions(storage.sessions.listIds().slice(-1));
+  const referenceTime =
+    oldest !== undefined && sessionCount < Infinity ? oldest.session.startedAt : now;
   let addedCount = 0;
   for (const [index, { spotId, ageDays, endHour, ...surf }] of SAMPLE_SESSIONS.entries()) {
     if (storage.sessions.listIds().length >= sessionCount) break;
     const id = `sample-${index + 1}`;
     const spot = BUNDLED_SPOTS.find((candidate) => candidate.id === spotId);
     if (spot === undefined || resolveSessionId(storage, id, 'watch').status !== 'new') continue;
-    const endedAt = getLocalDayStart(now, spot.timeZone) - ageDays * DAY_MS + endHour * HOUR_MS;
+    const endedAt =
+      getLocalDayStart(referenceTime, spot.timeZone) - ageDays * DAY_MS + endHour * HOUR_MS;
     await saveSession(storage, createGeneratedRecording({ ...surf, id, spot, endedAt }), {
       source: 'watch',
       spots: BUNDLED_SPOTS,

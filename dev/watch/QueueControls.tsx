@@ -17,7 +17,8 @@ type Props = { simulator: WatchSimulator };
 const FAULT_OPTIONS = [
   { value: 'none', label: 'Intact' },
   { value: 'truncated', label: 'Truncated' },
-  { value: 'newerVersion', label: 'Newer version' },
+  { value: 'newerVersion', label: 'Newer' },
+  { value: 'copyFailure', label: 'Fail' },
 ] as const;
 
 const SYNC_STATE_TAGS = {

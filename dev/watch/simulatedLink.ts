@@ -11,6 +11,7 @@ import { SimulatedDirectory } from './simulatedDirectory';
 
 const TRANSFER_FAULTS = {
   none: (text: string): string => text,
+  copyFailure: (): null => null,
   truncated: (text: string): string => text.slice(0, text.length / 2),
   newerVersion: (text: string): string =>
     JSON.stringify({ ...JSON.parse(text), schemaVersion: WATCH_PROTOCOL_VERSION + 1 }),
@@ -44,10 +45,13 @@ export function createSimulatedLink(
 ): SimulatedLink {
   const directory = new SimulatedDirectory(fileStore, 'received');
   const receivedCount = createStore(() => 0);
+  const errorCount = createStore(() => 0);
   return {
     state,
     async transferFile(fileName, text) {
-      await directory.writeFile(fileName, TRANSFER_FAULTS[state.getState().transferFault](text));
+      const receivedText = TRANSFER_FAULTS[state.getState().transferFault](text);
+      if (receivedText === null) return errorCount.setState((count) => count + 1);
+      await directory.writeFile(fileName, receivedText);
       receivedCount.setState((count) => count + 1);
     },
     getConnection: async () => state.getState().connection,
@@ -56,6 +60,7 @@ export function createSimulatedLink(
         ({ connection }, previous) => connection !== previous.connection && listener(),
       ),
     onFileReceived: receivedCount.subscribe,
+    onReceiveError: errorCount.subscribe,
     listFileNames: () => directory.listFileNames(),
     readFile: (fileName) => directory.readFile(fileName),
     deleteFile: (fileName) => directory.deleteFiles([fileName]),

@@ -16,7 +16,11 @@ export type WatchSessionFile = z.infer<typeof watchSessionFileSchema>;
 
 export class WatchFileError extends Error {
   override readonly name = 'WatchFileError';
-  readonly reason: 'watchFileCorrupt' | 'watchFileVersionUnsupported';
+  readonly reason:
+    | 'watchFileCorrupt'
+    | 'watchFileVersionUnsupported'
+    | 'watchFileNotReceived'
+    | 'watchFileNotStored';
 
   constructor(reason: WatchFileError['reason'], message: string) {
     super(message);

@@ -24,6 +24,7 @@ describe('sample data', () => {
     const ownIds = Array.from({ length: 8 }, (_, index) => `own-${index}`);
     for (const id of ownIds) await phone.recordSession({ id, startedAt: Date.UTC(2025, 0) });
     expect(await loadSampleData(phone.storage)).toBe(2);
+    await phone.recordSession({ id: 'next', startedAt: START_TIME });
     expect(await phone.listSessionIds()).toEqual(expect.arrayContaining(ownIds));
     expect(listFavouriteIds(phone)).toEqual(['medewi', 'uluwatu', 'keramas']);
   });

@@ -1,14 +1,10 @@
+import { WatchFileError } from '@alun/core';
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReceivedSession } from '@/sync/watch/receiveFiles';
 import { useRuntime } from '../useRuntime';
 import { useWatchSyncInstance } from './useWatchSyncInstance';
-
-class WatchTransferError extends Error {
-  override readonly name = 'WatchTransferError';
-  readonly reason = 'watchTransferFailed';
-}
 
 /** Reveals no figure of a session that belongs to another account. */
 function formatArrival(
@@ -36,7 +32,10 @@ export function useFileScan(): () => Promise<void> {
     await watchSync?.scanFiles().then(({ newSessions, failedFiles }) => {
       if (failedFiles.length > 0) {
         notices.showError(
-          new WatchTransferError(`failed to store ${failedFiles.length} watch files`),
+          new WatchFileError(
+            'watchFileNotStored',
+            `failed to store ${failedFiles.length} watch files`,
+          ),
         );
       } else if (newSessions.length > 0) {
         notices.showMessage(formatArrival(t, newSessions, activeAccount.getState().userId));

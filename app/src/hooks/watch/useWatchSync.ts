@@ -1,7 +1,8 @@
+import { WatchFileError } from '@alun/core';
 import { useEffect } from 'react';
 import { useLanguage } from '../useDevicePreferences';
 import { useOnForeground } from '../useOnForeground';
-import { useAccount, useRuntime, useServices } from '../useRuntime';
+import { useAccount, useNotices, useRuntime, useServices } from '../useRuntime';
 import { useFileScan } from './useFileScan';
 import { useWatchConnection } from './useWatchConnection';
 import { useWatchFavourites } from './useWatchFavourites';
@@ -9,12 +10,20 @@ import { useWatchSyncInstance } from './useWatchSyncInstance';
 
 function useFileReceiver(): void {
   const link = useServices().watch;
+  const { showError } = useNotices();
   const scanFiles = useFileScan();
   useOnForeground(scanFiles);
   useEffect(() => {
     void scanFiles();
     return link?.onFileReceived(scanFiles);
   }, [link, scanFiles]);
+  useEffect(
+    () =>
+      link?.onReceiveError(() =>
+        showError(new WatchFileError('watchFileNotReceived', 'failed to copy a received file')),
+      ),
+    [link, showError],
+  );
 }
 
 function useContextSender(): void {

@@ -88,7 +88,9 @@ export const watch = defineMessages({
       discardConfirm: 'Remove',
     },
     errors: {
-      watchTransferFailed:
+      watchFileNotReceived:
+        'Couldn’t receive a session. It’s still on your watch. Free up some storage, then open Alun on the watch.',
+      watchFileNotStored:
         'Couldn’t save a session from your watch. It’s still on the watch. See Profile → Watch.',
     },
   },
@@ -106,7 +108,7 @@ export const watch = defineMessages({
         description: 'Pasangkan Apple Watch lewat aplikasi Watch di iPhone ini.',
       },
       appNotInstalled: {
-        label: 'Aplikasi belum diinstal',
+        label: 'Belum diinstal',
         description:
           'Buka aplikasi Watch di iPhone ini, lalu instal Alun dari daftar aplikasi yang tersedia.',
       },
@@ -180,7 +182,9 @@ export const watch = defineMessages({
       discardConfirm: 'Hapus',
     },
     errors: {
-      watchTransferFailed:
+      watchFileNotReceived:
+        'Tidak bisa menerima sesi. Sesinya masih ada di jam. Kosongkan sebagian penyimpanan, lalu buka Alun di jam.',
+      watchFileNotStored:
         'Tidak bisa menyimpan sesi dari jam. Sesinya masih ada di jam. Lihat Profil → Jam Tangan.',
     },
   },

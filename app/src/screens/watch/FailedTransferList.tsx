@@ -11,6 +11,9 @@ export function FailedTransferList(): ReactElement {
   const { t } = useTranslation(['watch', 'common']);
   const { transfers, isRetrying, retryTransfers, discardTransfer } = useFailedTransfers();
   const [selectedSessionId, setSelectedSessionId] = useState<string | null>(null);
+  const isRetryable = transfers.some(
+    ({ reason }) => reason === 'storageWriteFailed' || reason === 'unknown',
+  );
   return (
     <>
       {transfers.length > 0 && (
@@ -33,7 +36,9 @@ export function FailedTransferList(): ReactElement {
               )}
             </Panel>
           ))}
-          <PillButton label={t('common:retry')} isLoading={isRetrying} onPress={retryTransfers} />
+          {isRetryable && (
+            <PillButton label={t('common:retry')} isLoading={isRetrying} onPress={retryTransfers} />
+          )}
         </>
       )}
       {selectedSessionId !== null && (

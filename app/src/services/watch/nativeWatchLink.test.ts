@@ -72,6 +72,7 @@ describe('native watch link', () => {
   it.each([
     ['onConnectionChange', ['paired', 'installed', 'reachability']],
     ['onFileReceived', ['file-received']],
+    ['onReceiveError', ['file-received-error']],
   ])('%s subscribes to and unsubscribes from %j', (method, events) => {
     const listener = vi.fn();
     const unsubscribe = link[method](listener);

@@ -30,6 +30,7 @@ export function createNativeWatchLink(): WatchLink | null {
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
     onFileReceived: (listener) => watchEvents.addListener('file-received', listener),
+    onReceiveError: (listener) => watchEvents.addListener('file-received-error', listener),
     listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
     readFile: (fileName) => new File(directory, fileName).text(),
     deleteFile: async (fileName) => new File(directory, fileName).delete(),

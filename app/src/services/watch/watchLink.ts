@@ -8,6 +8,8 @@ export interface WatchLink {
   getConnection(): Promise<WatchConnection>;
   onConnectionChange(listener: () => void): () => void;
   onFileReceived(listener: () => void): () => void;
+  /** Fires when a file arrived but could not be written to the phone. */
+  onReceiveError(listener: () => void): () => void;
   /** A received file stays on the phone, across launches, until `deleteFile`. */
   listFileNames(): Promise<string[]>;
   readFile(fileName: string): Promise<string>;

@@ -114,10 +114,12 @@ test('signs out everywhere, and stays signed in when that request fails', async 
   await expect(otherApp.getText('You’re signed out')).toBeVisible();
 });
 
-test('shows the account at launch while Firebase Auth is stalled or the phone is offline', async ({
+test('shows the account and signs out while Firebase Auth is stalled at launch', async ({
   app,
 }) => {
   const account = await createTestAccount();
+  const readAuthUserId = () =>
+    app.page.evaluate(() => window.alunDev.runtime.services.firebase.auth.currentUser?.uid);
   await openAccount(app, account);
   await app.setBackendFault('stalled');
   await app.setDeviceFaults({ isAirplaneMode: true });
@@ -125,7 +127,35 @@ test('shows the account at launch while Firebase Auth is stalled or the phone is
   await app.openScreen('Account');
   await expect(app.getText(account.email)).toBeVisible();
   await expect(app.getText('You’re offline')).toBeVisible();
-  expect(
-    await app.page.evaluate(() => window.alunDev.runtime.services.firebase.auth.currentUser),
-  ).toBeNull();
+  expect(await readAuthUserId()).toBeUndefined();
+
+  await app.getButton('Back').click();
+  await app.openTab('Profile');
+  await app.getButton('Sign out').click();
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  expect(await readActiveUserId(app)).toBeNull();
+
+  await app.page.goto('about:blank');
+  await app.setBackendFault(null);
+  await app.launchApp();
+  await app.page.evaluate(() => window.alunDev.runtime.services.firebase.auth.authStateReady());
+  await expect.poll(readAuthUserId).toBeUndefined();
+  expect(await readActiveUserId(app)).toBeNull();
+});
+
+test('shows the account when its identity record is corrupt and storage is full', async ({
+  app,
+}) => {
+  const account = await createTestAccount();
+  await openAccount(app, account);
+  await app.page.evaluate(() =>
+    window.alunDev.runtime.activeAccount
+      .getState()
+      .storage.records.writeRecord('identity', 'corrupt'),
+  );
+  await app.setDeviceFaults({ isStorageFull: true });
+  await app.restartApp();
+  await app.openScreen('Account');
+  await expect(app.getText(account.email)).toBeVisible();
 });

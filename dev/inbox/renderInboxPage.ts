@@ -45,7 +45,7 @@ function renderLink({ recipient, requestType, url }: ActionLink): string {
 }
 
 export function renderInboxPage({ messages, links }: InboxContent): string {
-  const cards = [...links.map(renderLink), ...messages.map(renderMessage)];
+  const cards = [...messages.map(renderMessage), ...links.map(renderLink)];
   return `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
     <title>Alun dev inbox</title><style>${STYLES}</style>
     <h1>Alun dev inbox</h1>

@@ -2,6 +2,7 @@ import { ApiError, type ApiErrorCode } from '@alun/core';
 import { FirebaseError } from 'firebase/app';
 import { AuthErrorCodes, type Auth, type User } from 'firebase/auth';
 import type { AppServices } from '@/services/appServices';
+import { assertOnline } from './assertOnline';
 
 export type AuthServices = Pick<AppServices, 'connectivity' | 'firebase'>;
 
@@ -33,8 +34,7 @@ export async function runAuthRequest<Result>(
   { connectivity, firebase }: AuthServices,
   sendRequest: (auth: Auth) => Promise<Result>,
 ): Promise<Result> {
-  if (!connectivity.getState().isOnline)
-    throw new ApiError('unavailable', 'offline', 'the device has no connection');
+  assertOnline(connectivity);
   try {
     await firebase.auth.authStateReady();
     return await sendRequest(firebase.auth);

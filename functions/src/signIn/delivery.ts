@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 /** A sender's error message can quote the recipient, so only these fields are logged. */
 const loggedFieldsSchema = z.object({
-  code: z.coerce.string(),
+  code: z.union([z.string(), z.number()]),
   responseCode: z.number().optional(),
 });
 

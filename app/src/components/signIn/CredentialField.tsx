@@ -46,6 +46,7 @@ export function CredentialField<Values extends FieldValues>({
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
+      icon={fieldProps.readOnly ? 'lock-outline' : undefined}
       {...inputProps}
       {...fieldProps}
       ref={ref}

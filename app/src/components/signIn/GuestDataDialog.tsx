@@ -38,7 +38,7 @@ export function GuestDataDialog({ onClose }: Props): ReactElement {
         )}
         {favouriteCount > 0 && (
           <ListRow
-            icon="star-outline"
+            icon="heart-outline"
             title={t('guestData.favourites', { count: favouriteCount })}
           />
         )}

@@ -45,12 +45,13 @@ export function useGuestData(): GuestData {
     queryFn: async (): Promise<GuestDataState> => {
       const guest = await getAccountStorage(null);
       if (!isSignedIn) await guest.records.removeRecords([ANSWER_RECORD_NAME]);
+      // The answer is in the cache before its record is written.
+      const isAnswerCached = queryClient.getQueryData<GuestDataState>(queryKey)?.isOfferAnswered;
       return {
         ...countGuestData(guest),
-        isOfferAnswered: guest.records.hasRecord(ANSWER_RECORD_NAME),
+        isOfferAnswered: isAnswerCached || guest.records.hasRecord(ANSWER_RECORD_NAME),
       };
     },
-    staleTime: Infinity,
   });
   const { sessionCount = 0, favouriteCount = 0, isOfferAnswered = false } = data ?? {};
   const isMovable = isSignedIn && sessionCount + favouriteCount > 0;

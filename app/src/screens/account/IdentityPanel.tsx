@@ -28,7 +28,7 @@ export function IdentityPanel({
             color={isUnverified ? colors.warning : colors.success}
           />
         </View>
-        <Typography variant="heading" selectable>
+        <Typography variant="bodyStrong" selectable>
           {email ?? phoneNumber}
         </Typography>
         <PillButton

@@ -1,3 +1,13 @@
 import type { Operation } from '../shared/operation';
+import type { SignInContext } from '../signIn/dependencies';
+import { deleteAccount, resumeAccountDeletion } from './deletion';
+import { countAccountData, exportRecords } from './exportRecords';
+import { exportSessions } from './exportSessions';
 
-export const accountOperations: Operation[] = [];
+export const accountOperations: Operation<SignInContext>[] = [
+  countAccountData,
+  exportRecords,
+  exportSessions,
+  deleteAccount,
+  resumeAccountDeletion,
+];

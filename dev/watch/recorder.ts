@@ -38,7 +38,7 @@ export interface ActiveRecording {
   lastWave: LastWave | null;
 }
 
-export interface RecorderState {
+interface RecorderState {
   playbackSpeed: number;
   /** The name of the selected track CSV; null selects the generated surf. */
   trackName: string | null;

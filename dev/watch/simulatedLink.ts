@@ -17,7 +17,7 @@ const TRANSFER_FAULTS = {
     JSON.stringify({ ...JSON.parse(text), schemaVersion: WATCH_PROTOCOL_VERSION + 1 }),
 };
 
-export interface LinkState {
+interface LinkState {
   connection: WatchConnection;
   /** Applies to each file that the watch sends. */
   transferFault: keyof typeof TRANSFER_FAULTS;

@@ -13,12 +13,12 @@ import type { KeyValueStore } from '@/services/keyValueStore';
 import { SimulatedDirectory } from './simulatedDirectory';
 import type { SimulatedLink } from './simulatedLink';
 
-export interface QueuedSession extends Pick<Recording, 'id' | 'startedAt' | 'endedAt'> {
+interface QueuedSession extends Pick<Recording, 'id' | 'startedAt' | 'endedAt'> {
   waveCount: number;
   syncState: Extract<SyncState, 'watchOnly' | 'onPhone'>;
 }
 
-export interface QueueState {
+interface QueueState {
   /** Null until the phone's first context arrives. */
   context: WatchContext | null;
   /** Newest first. */

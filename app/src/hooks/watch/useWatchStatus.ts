@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFailedTransfers } from './useFailedTransfers';
-import { useWatchConnection, type WatchStatus } from './useWatchConnection';
+import { useWatchConnection } from './useWatchConnection';
 
 interface WatchStatusSummary {
-  status: WatchStatus;
   /** True when a watch with the app is paired. */
   isReady: boolean;
   /** A few words for a list row. It reports failed transfers ahead of the connection. */
@@ -17,7 +16,6 @@ export function useWatchStatus(): WatchStatusSummary {
   const status = useWatchConnection();
   const { transfers } = useFailedTransfers();
   return {
-    status,
     isReady: status === 'paired' || status === 'reachable',
     label: transfers.length > 0 ? t('failures.heading') : t(`status.${status}.label`),
     description: t(`status.${status}.description`),

@@ -1,15 +1,11 @@
 import type { WatchFavourite } from '@alun/core';
 import { useMemo } from 'react';
 import { useCurrentConditions } from '../forecast/useCurrentConditions';
-import { useFavourites } from '../useFavourites';
+import { useActiveFavouriteSpots } from '../useFavourites';
 
-/** The favourites that the plan admits and whose spots are active. */
+/** The active favourites, each with its current water temperature when one is cached. */
 export function useWatchFavourites(): WatchFavourite[] {
-  const favourites = useFavourites();
-  const spots = useMemo(
-    () => favourites.flatMap(({ spot, isLocked }) => (spot?.active && !isLocked ? spot : [])),
-    [favourites],
-  );
+  const spots = useActiveFavouriteSpots();
   const { conditionsBySpotId } = useCurrentConditions(spots);
   return useMemo(
     () =>

@@ -70,3 +70,25 @@ test('dragging and playing move the marker without rendering the map again', asy
   await dragSliderToEnd(page);
   await expect.poll(readMapState).toEqual({ renderCount, markerLat: endLat, endLat });
 });
+
+test('keeps each wave’s figures after its track is erased', async ({ app, page }) => {
+  await app.launchApp();
+  await app.saveSessions(RECORDINGS);
+  await openNewestSession(app);
+  await app.getButton('Replay the longest wave').click();
+  await expect(page.getByRole('heading', { name: 'Wave 1 of 2' })).toBeVisible();
+  await page.evaluate(() =>
+    window.alunDev.runtime.activeAccount.getState().storage.sync.updateState((state) => ({
+      ...state,
+      pendingErasures: [{ kind: 'tracks', cutoff: Date.now(), isAppliedLocally: false }],
+    })),
+  );
+  await app.syncAccount();
+  await expect(app.getText('GPS tracks erased')).toBeVisible();
+  await expect(page.getByRole('slider')).toBeHidden();
+
+  await app.getButton('Back').click();
+  await expect(app.getText('GPS tracks erased')).toBeVisible();
+  await app.openTab('Waves');
+  await expect(app.getButton('Wave 1, 06:01, 20 s, 150 m, 27.0 km/h')).toBeVisible();
+});

@@ -27,14 +27,15 @@ export const getSpeedColor: (speedFraction: number) => string = scaleLinear<stri
 );
 
 export const sessionSizes = {
-  overviewMapHeight: 260,
+  overviewMapHeight: 300,
   miniMap: 76,
   miniMapTrackWidth: 3.5,
+  rideColumnWidth: 64,
   legendRampWidth: 64,
   legendSwatch: 10,
   activityBarHeight: 14,
   chartHeight: 132,
-  chartAxisWidth: 32,
+  chartAxisWidth: 28,
   maxBarWidth: 28,
   barRadius: 3,
   barMarker: 8,

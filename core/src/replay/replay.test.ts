@@ -69,19 +69,15 @@ describe('createRideSampler', () => {
 });
 
 describe('computeSpeedRange', () => {
-  it('spans the slowest and the fastest point of all rides', () => {
-    const rides = [
-      createRide(ROWS),
-      createRide([
-        [0, 0, 6],
-        [1, 2, 12],
-      ]),
-    ];
-    expect(computeSpeedRange(rides)).toEqual({ minKmh: 6, maxKmh: 30 });
+  it('spans 5 km/h to the top speed of all rides', () => {
+    expect(computeSpeedRange([createRide([[0, 0, 12]]), createRide(ROWS)])).toEqual({
+      minKmh: 5,
+      maxKmh: 30,
+    });
   });
 
-  it('is 5 km/h wide at constant speed', () => {
-    expect(computeSpeedRange([createRide([[0, 0, 18]])])).toEqual({ minKmh: 13, maxKmh: 18 });
+  it('is at least 5 km/h wide', () => {
+    expect(computeSpeedRange([createRide([[0, 0, 5]])])).toEqual({ minKmh: 5, maxKmh: 10 });
   });
 });
 

@@ -1,4 +1,5 @@
 import { clampValue, type Position } from '../common';
+import { RIDE_END_SPEED_KMH } from '../detection/parameters';
 import type { Ride, TrackPoint } from '../sessions';
 import { interpolatePoint } from './interpolatePoint';
 
@@ -10,13 +11,11 @@ export interface SpeedRange {
 /** A narrower range would spread GPS noise over the whole colour ramp. */
 const MIN_SPEED_SPAN_KMH = 5;
 
-/** The speeds at the two ends of the colour ramp for `rides`. */
+/** The colour ramp runs from the speed that ends a ride to the top speed of `rides`. */
 export function computeSpeedRange(rides: readonly Ride[]): SpeedRange {
-  const maxKmh = Math.max(MIN_SPEED_SPAN_KMH, ...rides.map(({ topSpeedKmh }) => topSpeedKmh));
-  const minKmh = rides
-    .flatMap(({ points }) => points)
-    .reduce((lowest, { speedKmh }) => Math.min(lowest, speedKmh), maxKmh - MIN_SPEED_SPAN_KMH);
-  return { minKmh, maxKmh };
+  const minKmh = RIDE_END_SPEED_KMH;
+  const topSpeedsKmh = rides.map(({ topSpeedKmh }) => topSpeedKmh);
+  return { minKmh, maxKmh: Math.max(minKmh + MIN_SPEED_SPAN_KMH, ...topSpeedsKmh) };
 }
 
 export interface SpeedSegment {

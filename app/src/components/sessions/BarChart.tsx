@@ -38,7 +38,7 @@ export function BarChart({ bars, accessibilityLabel }: Props): ReactElement {
   const { width, onLayout } = useLayoutWidth();
   const { formatNumber } = useFormat();
   const maxValue = Math.max(1, ...bars.map(({ value }) => value));
-  const scaleY = scaleLinear([0, maxValue], [PLOT_BOTTOM, PLOT_TOP]);
+  const scaleY = scaleLinear([0, maxValue], [PLOT_BOTTOM, PLOT_TOP]).nice(TICK_COUNT);
   const scaleX = scaleBand(bars.keys(), [chartAxisWidth, width - space.md]).padding(
     BAR_GAP_FRACTION,
   );

@@ -7,7 +7,6 @@ import {
 } from '@alun/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { MapPadding, MapViewProps } from '@/services/map/mapView';
@@ -50,7 +49,6 @@ function createTracks(rides: readonly Ride[], speedRange: SpeedRange): MapViewPr
 export const TrackMap = memo(function TrackMap({ rides, ...mapProps }: Props): ReactElement | null {
   const { MapView } = useServices();
   const { heightUnit } = useSettings();
-  const { formatSpeed } = useFormat();
   const bounds = useMemo(() => computeTrackBounds(rides, MIN_SPAN_M), [rides]);
   const speedRange = useMemo(() => computeSpeedRange(rides), [rides]);
   const tracks = useMemo(() => createTracks(rides, speedRange), [rides, speedRange]);
@@ -65,11 +63,7 @@ export const TrackMap = memo(function TrackMap({ rides, ...mapProps }: Props): R
         padding={PADDING}
         tracks={tracks}
       />
-      <SpeedLegend
-        slowLabel={formatSpeed(speedRange.minKmh).value}
-        fastLabel={formatSpeed(speedRange.maxKmh).text}
-        style={styles.legend}
-      />
+      <SpeedLegend speedRange={speedRange} style={styles.legend} />
     </>
   );
 });

@@ -12,7 +12,7 @@ export function useSessionReferences(): (sessions: readonly Session[]) => string
       return t('olderSessions', { count: sessions.length });
     return t('sessionReference', {
       spot: session.spotName ?? t('noSpot'),
-      date: formatDate(session.startedAt, session.timeZone, 'date'),
+      date: formatDate(session.startedAt, session.timeZone, 'date').replace(/ /g, '\u00A0'),
     });
   };
 }

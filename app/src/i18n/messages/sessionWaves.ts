@@ -5,6 +5,7 @@ export const sessionWaves = defineMessages({
   en: {
     tracks: {
       mapLabel: 'Map of this session’s waves',
+      replayLongest: 'Replay the longest wave',
       downloading: 'Downloading your waves',
       failed: 'Couldn’t load your waves',
       offline: {
@@ -27,13 +28,11 @@ export const sessionWaves = defineMessages({
     highlights: { longest: 'Longest', fastest: 'Fastest' },
     waves: {
       title: 'Wave {{number}}',
-      slow: 'Slow',
-      fast: 'Fast',
       replayHint: 'Opens the replay',
       exclude: 'Not a wave',
-      excluded: 'Moved to Not counted. Totals updated.',
+      excluded: 'Moved to Not counted.',
       restore: 'Count as a wave',
-      restored: 'Counted as a wave. Totals updated.',
+      restored: 'Counted as a wave.',
       notCounted: 'Not counted',
       exclusionReasons: {
         transport: 'Looks like a boat or scooter',
@@ -75,6 +74,7 @@ export const sessionWaves = defineMessages({
   id: {
     tracks: {
       mapLabel: 'Peta ombak sesi ini',
+      replayLongest: 'Putar ulang ombak terlama',
       downloading: 'Mengunduh ombakmu',
       failed: 'Ombakmu gagal dimuat',
       offline: {
@@ -98,19 +98,17 @@ export const sessionWaves = defineMessages({
     highlights: { longest: 'Terlama', fastest: 'Tercepat' },
     waves: {
       title: 'Ombak {{number}}',
-      slow: 'Lambat',
-      fast: 'Cepat',
       replayHint: 'Membuka tayangan ulang',
       exclude: 'Bukan ombak',
-      excluded: 'Dipindahkan ke Tidak dihitung. Total diperbarui.',
+      excluded: 'Dipindahkan ke Tidak dihitung.',
       restore: 'Hitung sebagai ombak',
-      restored: 'Dihitung sebagai ombak. Total diperbarui.',
+      restored: 'Dihitung sebagai ombak.',
       notCounted: 'Tidak dihitung',
       exclusionReasons: {
         transport: 'Sepertinya perahu atau motor',
         paddling: 'Sepertinya mendayung',
         gpsError: 'Sepertinya gangguan GPS',
-        removedByUser: 'Kamu yang mengeluarkan',
+        removedByUser: 'Kamu keluarkan',
       },
     },
     insights: {

@@ -14,7 +14,7 @@ export const sessions = defineMessages({
     starCount_other: '{{count}} stars',
     empty: {
       title: 'Start a session on your watch.',
-      message: 'Alun counts your waves while you surf. They appear here when you’re back on land.',
+      message: 'Alun counts your waves while you surf, and shows them here afterwards.',
     },
     history: {
       downloading: 'Still downloading your history, so some sessions may not be included yet.',
@@ -72,8 +72,7 @@ export const sessions = defineMessages({
     starCount_other: '{{count}} bintang',
     empty: {
       title: 'Mulai sesi di jam tanganmu.',
-      message:
-        'Alun menghitung ombakmu selagi kamu berselancar. Hasilnya muncul di sini setelah kamu kembali ke darat.',
+      message: 'Alun menghitung ombak selagi kamu berselancar, lalu menampilkannya di sini.',
     },
     history: {
       downloading: 'Riwayatmu masih diunduh, jadi sebagian sesi mungkin belum masuk.',
@@ -81,7 +80,7 @@ export const sessions = defineMessages({
       failed: 'Riwayatmu gagal diunduh, jadi sebagian sesi mungkin belum masuk.',
     },
     retentionWarning:
-      'Paket gratis menyimpan {{limit}} sesi terakhir. Sesi berikutnya akan menghapus {{sessions}} dari ponsel ini.',
+      'Paket gratis menyimpan {{limit}} sesi terakhir. Sesi baru menghapus {{sessions}} dari ponsel ini.',
     sessionReference: '{{spot}} ({{date}})',
     olderSessions: '{{count}} sesi lama',
     hidden_one: '{{count}} sesi lama tetap disimpan dan tampil dengan Pro.',

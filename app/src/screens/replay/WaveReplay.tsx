@@ -51,11 +51,6 @@ export function WaveReplay({ session, rideIndex, onSelectRide }: Props): ReactEl
           : t('waves.notCounted')
       }
       subtitle={`${spotName} · ${formatDate(startedAt, session.timeZone, 'time')}`}
-      actions={
-        <View style={styles.tags}>
-          <HighlightTags highlights={wave?.highlights ?? []} />
-        </View>
-      }
     >
       <View style={styles.map}>
         <TrackMap
@@ -64,6 +59,7 @@ export function WaveReplay({ session, rideIndex, onSelectRide }: Props): ReactEl
           rides={mapRides}
           marker={marker}
         />
+        <View style={styles.tags}>{wave && <HighlightTags highlights={wave.highlights} />}</View>
       </View>
       <ReplayControls
         ride={ride}
@@ -77,6 +73,13 @@ export function WaveReplay({ session, rideIndex, onSelectRide }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  tags: { alignItems: 'flex-end', gap: space.xxs, marginVertical: -space.xs },
+  tags: {
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    alignItems: 'flex-end',
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater },
 });

@@ -41,7 +41,7 @@ export function SessionTabs({ session, onDelete }: Props): ReactElement {
     <ScreenLayout
       isScrollable={false}
       title={session.spotName ?? t('noSpot')}
-      subtitle={`${formatDate(startedAt, timeZone, 'fullDate')} · ${times.join('–\u2060')}`}
+      subtitle={`${formatDate(startedAt, timeZone, 'date')} · ${times.join('–\u2060')}`}
       actions={
         <IconButton icon="trash-can-outline" label={t('deletion.action')} onPress={onDelete} />
       }

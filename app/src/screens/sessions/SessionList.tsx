@@ -5,8 +5,10 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { MessageView } from '@/components/MessageView';
 import { PillButton } from '@/components/PillButton';
 import { SectionHeading } from '@/components/SectionHeading';
+import { HistoryBanner } from '@/components/sessions/HistoryBanner';
 import { listStyles, VIRTUALIZATION_PROPS } from '@/components/sessions/listLayout';
 import { SessionRow } from '@/components/sessions/SessionRow';
+import { UnreadableBanner } from '@/components/sessions/UnreadableBanner';
 import { Spinner } from '@/components/Spinner';
 import { Typography } from '@/components/Typography';
 import { useSessionList } from '@/hooks/sessions/useSessionList';
@@ -14,7 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { LocalSession } from '@/storage/sessions/readSessions';
 import { space } from '@/theme';
 import { ProBanner } from './ProBanner';
-import { SessionListBanners } from './SessionListBanners';
+import { RetentionBanner } from './RetentionBanner';
 
 type Props = { onImport: () => void };
 
@@ -64,14 +66,16 @@ export function SessionList({ onImport }: Props): ReactElement {
       ListHeaderComponent={
         <>
           <ErrorBanner error={error} onRetry={refetch} />
-          <SessionListBanners />
+          <HistoryBanner />
+          <UnreadableBanner />
+          <RetentionBanner />
         </>
       }
       ListEmptyComponent={
         <MessageView icon="watch-variant" title={t('empty.title')} message={t('empty.message')}>
           <PillButton
             variant="secondary"
-            icon="file-import-outline"
+            icon="tray-arrow-down"
             label={t('fileImport:emptyAction')}
             onPress={onImport}
           />

@@ -20,7 +20,7 @@ export function SessionsScreen(): ReactElement {
       title={t('tabs.Sessions')}
       actions={
         <IconButton
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           label={t('fileImport:action')}
           onPress={importActions.startImport}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { HistoryBanner } from '@/components/sessions/HistoryBanner';
+import { UnreadableBanner } from '@/components/sessions/UnreadableBanner';
 import { Spinner } from '@/components/Spinner';
 import { useMonthlyTotals } from '@/hooks/stats/useMonthlyTotals';
 import { useNow } from '@/hooks/useClock';
@@ -38,6 +39,7 @@ export function PeriodStats(): ReactElement {
         onSelectMonth={setSelectedMonth}
       />
       <HistoryBanner />
+      <UnreadableBanner />
       <ErrorBanner error={error} onRetry={refetch} />
       {isPending && <Spinner />}
       {monthlyTotals && <PeriodReport unit={unit} {...summarizePeriod(monthlyTotals, period)} />}

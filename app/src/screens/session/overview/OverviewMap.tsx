@@ -1,29 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
 import { TrackMap } from '@/components/sessions/TrackMap';
 import { TrackMessage } from '@/components/sessions/TrackMessage';
 import { UnavailableRidesView } from '@/components/sessions/UnavailableRidesView';
 import type { SessionRides, UnavailableRides } from '@/hooks/sessions/useSessionRides';
-import { radii } from '@/theme';
+import { colors, radii, space } from '@/theme';
 import { sessionSizes } from '@/theme/sessions';
 
-type Props = { rides: SessionRides | UnavailableRides };
+type Props = { sessionId: string; rides: SessionRides | UnavailableRides };
 
-function WavesMap({ waves }: Pick<SessionRides, 'waves'>): ReactElement {
+type WavesMapProps = Pick<Props, 'sessionId'> & Pick<SessionRides, 'waves'>;
+
+function WavesMap({ sessionId, waves }: WavesMapProps): ReactElement {
   const { t } = useTranslation('sessions');
+  const navigation = useNavigation();
   const rides = useMemo(() => waves.map(({ ride }) => ride), [waves]);
-  if (rides.length === 0) return <TrackMessage reason="noWaves" />;
-  if (rides.every(({ points }) => points.length === 0)) return <TrackMessage reason="erased" />;
-  return <TrackMap rides={rides} isInteractive={false} accessibilityLabel={t('tracks.mapLabel')} />;
+  const longestWave = waves.find(({ highlights }) => highlights.includes('longest'));
+  if (longestWave === undefined) return <TrackMessage reason="noWaves" />;
+  const { ride, rideIndex } = longestWave;
+  if (ride.points.length === 0) return <TrackMessage reason="erased" />;
+  return (
+    <>
+      <TrackMap rides={rides} isInteractive={false} accessibilityLabel={t('tracks.mapLabel')} />
+      <View style={styles.replayButton}>
+        <IconButton
+          icon="play"
+          label={t('tracks.replayLongest')}
+          color={colors.onAccent}
+          backgroundColor={colors.accent}
+          onPress={() => navigation.navigate('WaveReplay', { sessionId, rideIndex })}
+        />
+      </View>
+    </>
+  );
 }
 
-export function OverviewMap({ rides }: Props): ReactElement {
+export function OverviewMap({ sessionId, rides }: Props): ReactElement {
   return (
     <Panel style={styles.frame}>
       {rides.status === 'ready' ? (
-        <WavesMap waves={rides.waves} />
+        <WavesMap sessionId={sessionId} waves={rides.waves} />
       ) : (
         <UnavailableRidesView rides={rides} />
       )}
@@ -38,4 +58,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.hero,
   },
+  replayButton: { position: 'absolute', top: space.sm, right: space.sm },
 });

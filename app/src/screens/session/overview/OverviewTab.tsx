@@ -28,7 +28,7 @@ export function OverviewTab({ session, rides, noteDraft }: Props): ReactElement 
   return (
     <>
       <TabScrollView>
-        <OverviewMap rides={rides} />
+        <OverviewMap sessionId={session.id} rides={rides} />
         <TotalsGrid totals={session} />
         <SectionHeading title={t('conditions.title')} />
         <ConditionsPanel session={session} />

@@ -1,4 +1,4 @@
-import { SECOND_MS, type NumberedWave, type RidePartition } from '@alun/core';
+import { SECOND_MS, type NumberedWave, type RidePartition, type SpeedRange } from '@alun/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,14 @@ import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, sizes, space } from '@/theme';
+import { sessionSizes } from '@/theme/sessions';
 import { MiniMap } from './MiniMap';
 
 export type RideEntry = NumberedWave | RidePartition['excludedRides'][number];
 
 type Props = {
   entry: RideEntry;
+  speedRange: SpeedRange;
   sessionId: string;
   sessionStartedAt: number;
   timeZone: string;
@@ -26,6 +28,7 @@ type Props = {
 
 export const RideRow = memo(function RideRow({
   entry,
+  speedRange,
   sessionId,
   sessionStartedAt,
   timeZone,
@@ -55,7 +58,7 @@ export const RideRow = memo(function RideRow({
         onPress={() => navigation.navigate('WaveReplay', { sessionId, rideIndex })}
         style={styles.summary}
       >
-        <MiniMap ride={ride} />
+        <MiniMap ride={ride} speedRange={speedRange} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Typography variant="bodyStrong" style={styles.title}>
@@ -70,6 +73,7 @@ export const RideRow = memo(function RideRow({
                 size="small"
                 color={isWave ? 'text' : 'textSecondary'}
                 {...measurement}
+                style={styles.measurement}
               />
             ))}
           </View>
@@ -102,12 +106,8 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: space.sm },
   titleRow: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },
-  measurements: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  measurements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  measurement: { minWidth: sessionSizes.rideColumnWidth },
   footer: {
     flexDirection: 'row',
     paddingLeft: space.md,

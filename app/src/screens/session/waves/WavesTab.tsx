@@ -1,6 +1,6 @@
-import type { Session } from '@alun/core';
+import { computeSpeedRange, type Session } from '@alun/core';
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -20,6 +20,7 @@ export function WavesTab({ session, rides: { waves, excludedRides } }: Props): R
   const { correctRide } = useSessionActions(session.id);
   const { showMessage, showError } = useNotices();
   const [isExpanded, setIsExpanded] = useState(false);
+  const speedRange = useMemo(() => computeSpeedRange(waves.map(({ ride }) => ride)), [waves]);
 
   const handleCorrection = useCallback(
     (rideIndex: number, isWave: boolean) =>
@@ -44,6 +45,7 @@ export function WavesTab({ session, rides: { waves, excludedRides } }: Props): R
       renderItem={({ item }) => (
         <RideRow
           entry={item}
+          speedRange={speedRange}
           sessionId={session.id}
           sessionStartedAt={session.startedAt}
           timeZone={session.timeZone}
@@ -55,7 +57,7 @@ export function WavesTab({ session, rides: { waves, excludedRides } }: Props): R
           <View style={excludedRides.length > 0 && listStyles.row}>
             <SectionHeading
               title={`${waves.length} ${t('waveUnit', { count: waves.length })}`}
-              accessory={<SpeedLegend slowLabel={t('waves.slow')} fastLabel={t('waves.fast')} />}
+              accessory={<SpeedLegend speedRange={speedRange} />}
             />
           </View>
         ) : null

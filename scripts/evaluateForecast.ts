@@ -3,7 +3,7 @@ import path from 'node:path';
 import { evaluateOffshore } from './forecast/evaluation/evaluateOffshore';
 import { evaluateTide } from './forecast/evaluation/evaluateTide';
 import { evaluateDailyWater, evaluateMonthlyWater } from './forecast/evaluation/evaluateWater';
-import { resolveArgumentPath, runCommand } from './forecast/runCommand';
+import { resolveArgumentPath, runCommand } from './shared/runCommand';
 
 const USAGE = 'Usage: npm run evaluate:forecast -- DIRECTORY';
 const EVALUATORS_BY_FILE_PREFIX = {

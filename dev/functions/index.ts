@@ -15,12 +15,13 @@ function getFakeStore(): FakeStore {
   return store;
 }
 
-export const { account, billing, forecast, signIn, sync, refreshForecast } = createFunctions({
-  clock,
-  createBillingDependencies: () => ({ receiptVerifier: getFakeStore() }),
-  createSignInDependencies: createDevSignInDependencies,
-  signInSecretNames: [],
-});
+export const { account, billing, forecast, signIn, sync, finishAccountDeletions, refreshForecast } =
+  createFunctions({
+    clock,
+    createBillingDependencies: () => ({ receiptVerifier: getFakeStore() }),
+    createSignInDependencies: createDevSignInDependencies,
+    signInSecretNames: [],
+  });
 
 export const fakeStore = onCall<FakeStoreRequest>({ region: FUNCTIONS_REGION }, ({ data }) =>
   getFakeStore().handleRequest(data),

@@ -1,4 +1,11 @@
-import { BUNDLED_SPOTS, createSession, type Recording, type Session } from '@alun/core';
+import {
+  BUNDLED_SPOTS,
+  createSession,
+  getConditionsTime,
+  type Recording,
+  type Session,
+} from '@alun/core';
+import { computePastConditions } from '@alun/functions/src/forecast/pastConditions';
 import type { BaseContext } from '@alun/functions/src/shared/context';
 import {
   getSyncReferences,
@@ -19,6 +26,11 @@ export async function writeAccountSessions(
 ): Promise<void> {
   const references = getSyncReferences(firestore, userId);
   const now = clock.getTime();
+  const queries = recordings.map((recording) => ({
+    spotId: recording.spotId ?? 'none',
+    time: getConditionsTime(recording),
+  }));
+  const conditions = await computePastConditions({ firestore, clock }, queries);
   let batch = firestore.batch();
   for (const [index, recording] of recordings.entries()) {
     const createdAt = Math.min(recording.endedAt, now);
@@ -31,6 +43,7 @@ export async function writeAccountSessions(
     batch.set(references.sessions.doc(session.id), {
       schemaVersion: 1,
       ...session,
+      conditionsSnapshot: conditions[index] ?? null,
       ...getChanges(session, index),
       hasDetails: true,
       serverUpdatedAt,

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { finishPendingDeletions } from './account/deletion';
 import { accountOperations } from './account/operations';
 import { billingOperations } from './billing/operations';
 import { forecastOperations } from './forecast/operations';
@@ -13,7 +14,8 @@ import type { SignInDependencies } from './signIn/dependencies';
 import { signInOperations } from './signIn/operations';
 import { syncOperations } from './sync/operations';
 
-type CloudFunctions = Record<CallableName, Callable> & { refreshForecast: ScheduleFunction };
+type CloudFunctions = Record<CallableName, Callable> &
+  Record<'finishAccountDeletions' | 'refreshForecast', ScheduleFunction>;
 
 export function createFunctions(dependencies: ServerDependencies): CloudFunctions {
   const app = initializeApp();
@@ -40,6 +42,17 @@ export function createFunctions(dependencies: ServerDependencies): CloudFunction
     forecast: createCallable(forecastOperations, () => context),
     signIn: createCallable(signInOperations, createSignInContext, { secrets }),
     sync: createCallable(syncOperations, () => context),
+    finishAccountDeletions: onSchedule(
+      {
+        schedule: '30 * * * *',
+        timeZone: 'UTC',
+        region: FUNCTIONS_REGION,
+        memory: '512MiB',
+        secrets,
+        timeoutSeconds: 540,
+      },
+      () => finishPendingDeletions(createSignInContext()),
+    ),
     refreshForecast: onSchedule(
       {
         schedule: '0 */3 * * *',

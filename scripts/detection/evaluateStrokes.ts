@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseMotionCsv, StrokeCounter, sumValues } from '@alun/core';
 import type { LabelledFile } from './labels';
-import { printTable } from './printTable';
+import { printTable } from '../shared/printTable';
 
 interface LapResult {
   strokeCount: number;

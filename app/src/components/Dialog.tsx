@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogRegistration } from '@/hooks/useDialogRegistration';
 import { colors, radii, sizes, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -29,6 +30,7 @@ export function Dialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useDialogRegistration();
   const isSheet = presentation === 'sheet';
   return (
     <Modal

@@ -63,5 +63,11 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.xxl,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.edge, paddingVertical: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.edge,
+    paddingVertical: space.md,
+    borderTopColor: colors.border,
+    borderTopWidth: sizes.hairline,
+  },
 });

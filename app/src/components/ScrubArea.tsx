@@ -1,7 +1,8 @@
 import { clampValue } from '@alun/core';
-import { useMemo, useState, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 
 type Props = {
   label: string;
@@ -32,7 +33,7 @@ export function ScrubArea({
   children,
   style,
 }: Props): ReactElement {
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useLayoutWidth();
   const gesture = useMemo(() => {
     const handleTouch = ({ x }: { x: number }): void => {
       if (width > 2 * inset) onChange(clampValue((x - inset) / (width - 2 * inset), 0, 1));
@@ -83,7 +84,7 @@ export function ScrubArea({
         onAccessibilityAction={({ nativeEvent }) =>
           moveBy(nativeEvent.actionName === 'increment' ? step : -step)
         }
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
         style={style}
       >
         {children}

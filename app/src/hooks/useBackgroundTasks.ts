@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRenewalCheck } from './billing/useRenewalCheck';
 import { useForecastPrefetch } from './forecast/useForecastPrefetch';
+import { useCurrentUser } from './signIn/useCurrentUser';
 import { useOnForeground } from './useOnForeground';
 import { useAccount } from './useRuntime';
 import { useWatchSync } from './watch/useWatchSync';
@@ -11,6 +12,8 @@ import { useWatchSync } from './watch/useWatchSync';
 export function useBackgroundTasks(): void {
   const { resumeTasks } = useAccount();
   useOnForeground(resumeTasks);
+  // Stores the identity at every sign-in, so Profile can show it offline.
+  useCurrentUser();
   useRenewalCheck();
   useForecastPrefetch();
   useWatchSync();

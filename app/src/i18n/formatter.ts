@@ -7,10 +7,7 @@ import {
   type Language,
   type Settings,
 } from '@alun/core';
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { id } from 'date-fns/locale/id';
+import { formatDate, type DatePattern } from './formatDate';
 import { common } from './messages/common';
 
 /** A missing quantity has a dash as its `value` and an empty `unit`. */
@@ -23,22 +20,6 @@ export interface Measurement {
 
 type Quantity = number | null | undefined;
 type UnitName = keyof typeof common.en.units;
-
-const DATE_PATTERNS = {
-  time: 'HH:mm',
-  weekday: 'EEE',
-  dayOfMonth: 'd',
-  dayMonth: 'd MMM',
-  dayMonthTime: 'd MMM, HH:mm',
-  weekdayDate: 'EEE d MMM',
-  date: 'd MMM yyyy',
-  fullDate: 'EEE d MMM yyyy',
-  dateTime: 'd MMM yyyy, HH:mm',
-  monthInitial: 'LLLLL',
-  monthShort: 'LLL',
-  month: 'LLLL',
-  monthYear: 'LLLL yyyy',
-} as const;
 
 export interface Formatter {
   formatNumber(value: Quantity, decimalCount?: number): string;
@@ -55,11 +36,10 @@ export interface Formatter {
   /** For example "1 h 25 min", "25 min" or "40 s". */
   formatDuration(durationS: number): string;
   formatRange(low: Measurement, high: Measurement): Measurement;
-  formatDate(time: number, timeZone: string, pattern: keyof typeof DATE_PATTERNS): string;
+  formatDate(time: number, timeZone: string, pattern: DatePattern): string;
 }
 
 const MISSING_VALUE = '–';
-const DATE_LOCALES = { en: enGB, id };
 const LONG_DISTANCE_THRESHOLD = 10_000;
 const LONG_DISTANCE_UNITS = {
   m: { unit: 'km', length: 1000 },
@@ -139,9 +119,6 @@ export function createFormatter(
         ? high
         : joinMeasurement(`${low.value}–${high.value}`, high.unit);
     },
-    formatDate: (time, timeZone, pattern) =>
-      format(new TZDate(time, timeZone), DATE_PATTERNS[pattern], {
-        locale: DATE_LOCALES[language],
-      }),
+    formatDate: (time, timeZone, pattern) => formatDate(time, timeZone, pattern, language),
   };
 }

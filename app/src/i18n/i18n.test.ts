@@ -1,3 +1,4 @@
+import { formatUtcOffset, HOUR_MS } from '@alun/core';
 import { describe, expect, it, vi } from 'vitest';
 import { createI18n, translateErrorReason } from '.';
 import { createFormatter } from './formatter';
@@ -18,6 +19,7 @@ describe('formatter', () => {
     [metric.formatTemperature(null).text, '–'],
     [metric.formatRange(metric.formatHeight(1), metric.formatHeight(1.5)).text, '1.0–1.5 m'],
     [metric.formatDuration(59.6), '1 min'],
+    [metric.formatDate(0, formatUtcOffset(-3.5 * HOUR_MS), 'dateTime'), '31 Dec 1969, 20:30'],
     [metric.formatDuration(7190), '2 h'],
     [metric.formatDuration(5100), '1 h 25 min'],
     [

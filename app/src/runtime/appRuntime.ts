@@ -1,7 +1,8 @@
-import { ApiError, getErrorReason } from '@alun/core';
+import { getErrorReason } from '@alun/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signOut, type Auth } from 'firebase/auth';
 import type { Transport } from '@/api/apiClient';
+import { assertOnline } from '@/api/assertOnline';
 import { createFirebaseTransport } from '@/api/firebaseTransport';
 import type { AppServices } from '@/services/appServices';
 import { openAccountManager, type AccountManager } from './accountManager';
@@ -24,8 +25,7 @@ async function handleRejectedToken(auth: Auth, reason: string | null): Promise<v
 function createTransport({ firebase: { auth, functions }, connectivity }: AppServices): Transport {
   const sendRequest = createFirebaseTransport(functions);
   return async (callable, envelope, timeoutMs) => {
-    if (!connectivity.getState().isOnline)
-      throw new ApiError('unavailable', 'offline', 'the device has no connection');
+    assertOnline(connectivity);
     try {
       return await sendRequest(callable, envelope, timeoutMs);
     } catch (error) {

@@ -62,6 +62,11 @@ export class RecordStore {
     return (await this.readRecords([name], schema))[0];
   }
 
+  /** Returns the stored text without validating it. */
+  async readText(name: string): Promise<string | undefined> {
+    return (await this.store.multiGet([this.prefix + name]))[0]?.[1] ?? undefined;
+  }
+
   /** Rejects with StorageWriteError. An unreadable record is copied aside, never overwritten. */
   async writeRecords(entries: readonly (readonly [string, unknown])[]): Promise<void> {
     const unreadableNames = this.unreadableNames.getState();
@@ -114,7 +119,7 @@ export class RecordStore {
   }
 
   private async quarantineRecord(name: string): Promise<void> {
-    const text = (await this.store.multiGet([this.prefix + name]))[0]?.[1];
+    const text = await this.readText(name);
     const copyIndex = this.listNames(QUARANTINE_PREFIX).length;
     if (text) await this.writeTexts([[`${QUARANTINE_PREFIX}${copyIndex}/${name}`, text]]);
     this.setUnreadable(name, false);

@@ -12,19 +12,3 @@ export interface Clock {
   /** Returns milliseconds since the Unix epoch. */
   getTime(): number;
 }
-
-// Constructing an Intl.DateTimeFormat is too slow to repeat for every record of a list.
-const validTimeZones = new Set<string>();
-
-function isValidTimeZone(timeZone: string): boolean {
-  if (validTimeZones.has(timeZone)) return true;
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-  } catch {
-    return false;
-  }
-  validTimeZones.add(timeZone);
-  return true;
-}
-
-export const timeZoneSchema = z.string().max(64).refine(isValidTimeZone, 'unknown IANA time zone');

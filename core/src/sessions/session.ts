@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../api';
-import { positionSchema, SECOND_MS, timestampSchema, timeZoneSchema } from '../common';
+import { positionSchema, SECOND_MS, timestampSchema } from '../common';
 import { forecastHourSchema } from '../forecast';
-import { MAX_SPOT_NAME_LENGTH } from '../spots';
+import { MAX_SPOT_NAME_LENGTH, timeZoneSchema } from '../spots';
 import {
   countNoteCharacters,
   MAX_NOTE_LENGTH,
@@ -62,7 +62,7 @@ export const sessionSchema = sessionTotalsSchema
     createdAt: timestampSchema,
     /** Copied from the spot, so the session keeps it after the spot is deactivated. */
     spotName: z.string().max(MAX_SPOT_NAME_LENGTH).nullable(),
-    /** The spot's time zone, or the phone's when the session has no spot. */
+    /** The spot's time zone, or the phone's UTC offset when the session has no spot. */
     timeZone: timeZoneSchema,
     /** Null when the recording has no motion data. */
     paddleStrokes: z.int().min(0).max(MAX_STROKE_COUNT).nullable(),

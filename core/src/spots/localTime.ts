@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, HOUR_MS } from '../common';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common';
 
 export const spotTimeZoneSchema = z.enum(['Asia/Jakarta', 'Asia/Makassar', 'Asia/Jayapura']);
 export type SpotTimeZone = z.infer<typeof spotTimeZoneSchema>;
@@ -11,6 +11,32 @@ export const SPOT_TIME_ZONES: Record<SpotTimeZone, { abbreviation: string; utcOf
     'Asia/Makassar': { abbreviation: 'WITA', utcOffsetMs: 8 * HOUR_MS },
     'Asia/Jayapura': { abbreviation: 'WIT', utcOffsetMs: 9 * HOUR_MS },
   };
+
+const UTC_OFFSET_PATTERN = /^UTC(?:([+-])(\d\d):(\d\d))?$/;
+
+/**
+ * A spot's time zone, or a fixed offset such as "UTC" or "UTC-03:30". Other IANA names are excluded
+ * because Hermes cannot resolve them reliably.
+ */
+export const timeZoneSchema = z.union([spotTimeZoneSchema, z.string().regex(UTC_OFFSET_PATTERN)]);
+
+export function formatUtcOffset(offsetMs: number): string {
+  const hoursAndMinutes = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `UTC${offsetMs < 0 ? '-' : '+'}${hoursAndMinutes}`;
+}
+
+function getUtcOffsetMs(timeZone: string): number {
+  if (timeZone in SPOT_TIME_ZONES) return SPOT_TIME_ZONES[timeZone as SpotTimeZone].utcOffsetMs;
+  const match = UTC_OFFSET_PATTERN.exec(timeZone);
+  if (match === null) throw new RangeError(`timeZone "${timeZone}" does not match timeZoneSchema`);
+  const [, sign, hours = 0, minutes = 0] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
+/** Returns a Date whose UTC fields are the wall-clock fields of `time` in `timeZone`. */
+export function getWallClockDate(time: number, timeZone: string): Date {
+  return new Date(time + getUtcOffsetMs(timeZone));
+}
 
 /** The half-open interval [startTime, endTime). */
 export interface TimeRange {

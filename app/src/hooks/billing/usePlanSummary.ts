@@ -14,7 +14,7 @@ export function usePlanSummary(): string | null {
   );
   if (planExpiresAt === null) return null;
   if (isRenewalUnverified) return t('summary.unverified');
-  const date = formatDate(planExpiresAt, getDeviceTimeZone(), 'date');
+  const date = formatDate(planExpiresAt, getDeviceTimeZone(planExpiresAt), 'date');
   if (plan === 'free') return t('summary.ended', { date });
   if (!purchase?.willRenew) return t('summary.ends', { date });
   return t(purchase.isTrial ? 'summary.trial' : 'summary.renews', { date });

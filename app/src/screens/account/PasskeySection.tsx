@@ -23,7 +23,8 @@ export function PasskeySection(): ReactElement | null {
   const addition = useMutation({ mutationFn: addPasskey });
   const [selectedPasskeyId, setSelectedPasskeyId] = useState<string | null>(null);
   const passkeys = query.data ?? [];
-  const formatDate = (time: number): string => format.formatDate(time, getDeviceTimeZone(), 'date');
+  const formatDate = (time: number): string =>
+    format.formatDate(time, getDeviceTimeZone(time), 'date');
 
   // Passkeys from another device stay removable on a phone that cannot create them.
   if (provider === null && passkeys.length === 0) return null;

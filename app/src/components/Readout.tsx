@@ -12,6 +12,8 @@ type Props = {
   unit?: string;
   size?: Size;
   color?: ColorName;
+  /** For a value that changes while it is read. */
+  isTabular?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -29,13 +31,19 @@ export function Readout({
   unit,
   size = 'medium',
   color,
+  isTabular,
   testID,
   style,
 }: Props): ReactElement {
   return (
     <View style={[styles.readout, style]}>
       {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
-      <Typography variant={VARIANTS[size].value} color={color} testID={testID}>
+      <Typography
+        variant={VARIANTS[size].value}
+        color={color}
+        isTabular={isTabular}
+        testID={testID}
+      >
         {value}
         {unit ? (
           <Typography

@@ -13,7 +13,7 @@ import { isSessionLogged, logSession, type TransferLog } from './transferLog';
 export interface WatchDependencies {
   link: WatchLink;
   accounts: Pick<AccountManager, 'device' | 'getAccountStorage'>;
-  getTimeZone(): string;
+  getTimeZone(time: number): string;
 }
 
 export interface ReceivedSession {
@@ -45,7 +45,7 @@ async function storeSession(
   const { status } = await saveSession(storage, recording, {
     source: 'watch',
     spots: accounts.device.catalogue.getState().spots,
-    deviceTimeZone: getTimeZone(),
+    deviceTimeZone: getTimeZone(recording.startedAt),
   });
   await logSession(log, recording.id);
   const { waveCount } = computeSessionTotals(recording.details.rides);

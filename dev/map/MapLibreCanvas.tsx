@@ -17,7 +17,12 @@ import {
 } from '@/services/map/mapLayers';
 import type { MapViewProps } from '@/services/map/mapView';
 import { colors, fonts, radii, space, textStyles } from '@/theme';
-import { COASTLINE_ATTRIBUTION, COASTLINE_STYLE } from './coastlineStyle';
+import {
+  COASTLINE_ATTRIBUTION,
+  COASTLINE_STYLE,
+  createDotImage,
+  DOT_IMAGE_ID,
+} from './coastlineStyle';
 import { MapLibreAnnotation } from './MapLibreAnnotation';
 
 const CONTAINER_STYLE = {
@@ -82,7 +87,10 @@ export function MapLibreCanvas({
     });
     instance.touchZoomRotate.disableRotation();
     instance.keyboard.disableRotation();
-    instance.on('style.load', () => setMap(instance));
+    instance.on('style.load', () => {
+      instance.addImage(DOT_IMAGE_ID, createDotImage());
+      setMap(instance);
+    });
     instance.on('move', ({ originalEvent }) => {
       if (originalEvent) hasUserMovedRef.current = true;
       reportCamera(instance);

@@ -18,6 +18,9 @@ const LAND_SOURCE_ID = 'land';
 /** Higher zoom levels scale these tiles up, buffer included, so wide shore bands are not clipped. */
 const LAND_MAX_ZOOM = 11;
 
+export const DOT_IMAGE_ID = 'dot';
+const DOT_SPACING_PX = 16;
+
 const EDGE_SOURCE_ID = 'north-edge';
 /** The data ends at this latitude. A blurred line fades the land out, which hides the straight cut. */
 const NORTH_EDGE: LineString = {
@@ -59,6 +62,13 @@ function createShoreBand(color: string, index: number): LineLayerSpecification {
   };
 }
 
+/** One cell of a grid of white dots, which makes panning visible over open water. */
+export function createDotImage(): ImageData {
+  const image = new ImageData(DOT_SPACING_PX, DOT_SPACING_PX);
+  image.data.set([255, 255, 255, 255]);
+  return image;
+}
+
 export const COASTLINE_STYLE: StyleSpecification = {
   version: 8,
   sources: {
@@ -82,6 +92,12 @@ export const COASTLINE_STYLE: StyleSpecification = {
       source: LAND_SOURCE_ID,
       layout: ROUND_LINE_LAYOUT,
       paint: COAST_PAINT,
+    },
+    {
+      id: 'dot-grid',
+      type: 'background',
+      minzoom: 15,
+      paint: { 'background-pattern': DOT_IMAGE_ID, 'background-opacity': 0.2 },
     },
     {
       id: EDGE_SOURCE_ID,

@@ -29,4 +29,4 @@ export function SpotTitle({ spot, variant = 'heading', color, origin }: Props): 
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

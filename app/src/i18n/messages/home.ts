@@ -7,7 +7,7 @@ export const home = defineMessages({
     nearestSpots: 'Nearest spots',
     locationPrompt: {
       title: 'See the spots nearest to you',
-      message: 'Uses your location, which stays on this phone.',
+      message: 'Your location stays on this phone.',
     },
   },
   id: {
@@ -16,7 +16,7 @@ export const home = defineMessages({
     nearestSpots: 'Spot terdekat',
     locationPrompt: {
       title: 'Lihat spot terdekat darimu',
-      message: 'Memakai lokasimu, yang tetap ada di ponsel ini.',
+      message: 'Lokasimu tetap ada di ponsel ini.',
     },
   },
 });

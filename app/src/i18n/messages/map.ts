@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const map = defineMessages({
   en: {
     label: 'Map of surf spots',
-    offline: 'You’re offline. Showing what’s saved on this phone.',
+    offline: 'You’re offline. Showing saved data.',
     search: { label: 'Search spot or region', clear: 'Clear search' },
     nearPosition: 'Nearest to you',
     nearCenter: 'Spots in this area',
@@ -30,7 +30,7 @@ export const map = defineMessages({
   },
   id: {
     label: 'Peta spot selancar',
-    offline: 'Kamu offline. Menampilkan data yang tersimpan.',
+    offline: 'Offline. Memakai data tersimpan.',
     search: { label: 'Cari spot atau daerah', clear: 'Hapus pencarian' },
     nearPosition: 'Terdekat darimu',
     nearCenter: 'Spot di area ini',

@@ -40,9 +40,7 @@ export function CompactCard({ spot, conditions, onPress, ...downloadState }: Pro
   if (conditions === null) {
     return (
       <Panel testID="favourite-card" onPress={onPress}>
-        <View style={styles.header}>
-          <SpotTitle spot={spot} />
-        </View>
+        <SpotTitle spot={spot} />
         <MissingConditions {...downloadState} />
       </Panel>
     );

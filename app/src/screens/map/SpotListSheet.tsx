@@ -78,12 +78,14 @@ export function SpotListSheet({
         data={spots}
         extraData={conditionsBySpotId}
         renderItem={({ item }: { item: Spot }) => (
-          <SpotRow
-            spot={item}
-            conditions={conditionsBySpotId.get(item.id)}
-            origin={origin}
-            onPress={onSelectSpot}
-          />
+          <View style={styles.row}>
+            <SpotRow
+              spot={item}
+              conditions={conditionsBySpotId.get(item.id)}
+              origin={origin}
+              onPress={onSelectSpot}
+            />
+          </View>
         )}
         windowSize={3}
         keyboardDismissMode="on-drag"
@@ -112,6 +114,8 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  list: { paddingHorizontal: space.xs, paddingBottom: space.lg, backgroundColor: colors.canvas },
+  list: { paddingHorizontal: space.xs, paddingBottom: space.lg },
+  // The sheet's background is a sibling, which contrast checks cannot find for rows out of view.
+  row: { backgroundColor: colors.canvas },
   separator: { height: sizes.hairline, marginHorizontal: space.lg, backgroundColor: colors.border },
 });

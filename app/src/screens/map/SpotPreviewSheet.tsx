@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { FavouriteToggle } from '@/components/favourites/FavouriteToggle';
 import { ConditionsSummary } from '@/components/forecast/ConditionsSummary';
-import { RatingTag } from '@/components/forecast/RatingTag';
-import { UpdatedLabel } from '@/components/forecast/UpdatedLabel';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
 import { MissingConditions, type DownloadState } from '@/components/spots/MissingConditions';
+import { RatingRow } from '@/components/spots/RatingRow';
 import { SpotTitle } from '@/components/spots/SpotTitle';
 import { space } from '@/theme';
 import { SheetFrame } from './SheetFrame';
@@ -48,17 +47,14 @@ export function SpotPreviewSheet({
     <SheetFrame enablePanDownToClose onChange={(_index, top) => onSettle(top)} onClose={onClose}>
       <BottomSheetScrollView>
         <View testID="spot-preview" style={styles.preview}>
-          <View style={styles.row}>
+          <View style={styles.header}>
             <SpotTitle spot={spot} variant="numeralSmall" origin={origin} />
             <FavouriteToggle spotId={spot.id} />
             <IconButton icon="close" label={t('common:close')} onPress={onClose} />
           </View>
           {conditions ? (
             <>
-              <View style={styles.row}>
-                <RatingTag rating={conditions.rating} />
-                <UpdatedLabel fetchedAt={conditions.hour.fetchedAt} timeZone={spot.timeZone} />
-              </View>
+              <RatingRow conditions={conditions} timeZone={spot.timeZone} />
               <ConditionsSummary {...conditions} facingDeg={spot.facingDeg} />
             </>
           ) : (
@@ -76,10 +72,5 @@ export function SpotPreviewSheet({
 
 const styles = StyleSheet.create({
   preview: { gap: space.md, paddingHorizontal: space.edge, paddingBottom: space.lg },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -43,7 +43,7 @@ function computeViewport(
 /** `area` is the part of the map below the search field. */
 export function useSpotCamera(spots: readonly Spot[], area: LayoutRectangle): SpotCamera {
   const listViewport = computeViewport(area, mapSizes.listSheetHeight);
-  const [target, setTarget] = useState({ bounds: INITIAL_BOUNDS, padding: listViewport.padding });
+  const [target, setTarget] = useState<{ bounds: Bounds; padding: MapPadding }>();
   const [camera, onCameraChange] = useThrottledCamera(
     computeFittedCamera(INITIAL_BOUNDS, listViewport),
   );
@@ -58,7 +58,7 @@ export function useSpotCamera(spots: readonly Spot[], area: LayoutRectangle): Sp
   return {
     camera,
     clusters,
-    mapProps: { ...target, onCameraChange },
+    mapProps: { bounds: INITIAL_BOUNDS, padding: listViewport.padding, ...target, onCameraChange },
     showSpot: (spot) =>
       moveCamera(
         computeSpotCamera(index, spot, camera.zoom),

@@ -3,7 +3,7 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { addFavourite } from '@/storage/favourites';
-import { readAllSessions } from '@/storage/sessions/readSessions';
+import { readAllSessions, type LocalSession } from '@/storage/sessions/readSessions';
 import { saveSession } from '@/storage/sessions/saveSession';
 import { browserBilling } from './billing';
 import { deviceFaults } from './fakes/deviceFaults';
@@ -15,9 +15,23 @@ import {
 } from './samples/syntheticRecording';
 import { watchControls } from './watch';
 
+export interface Automation {
+  runtime: AppRuntime;
+  navigation: typeof navigationRef;
+  deviceFaults: typeof deviceFaults;
+  health: typeof healthState;
+  location: typeof locationState;
+  billing: typeof browserBilling;
+  watch: typeof watchControls;
+  signIn(email: string, password: string): Promise<void>;
+  addFavourites(spotIds: string[]): Promise<void>;
+  saveSessions(recordings: SyntheticRecordingOptions[], source?: SessionSource): Promise<void>;
+  readSessions(): Promise<LocalSession[]>;
+}
+
 /** Publishes `window.alunDev`, with which browser tests and benchmarks arrange their state. */
 export function installAutomation(runtime: AppRuntime): void {
-  const alunDev = {
+  const alunDev: Automation = {
     runtime,
     navigation: navigationRef,
     deviceFaults,
@@ -25,7 +39,7 @@ export function installAutomation(runtime: AppRuntime): void {
     location: locationState,
     billing: browserBilling,
     watch: watchControls,
-    async signIn(email: string, password: string): Promise<void> {
+    async signIn(email, password) {
       const { user } = await signInWithEmailAndPassword(
         runtime.services.firebase.auth,
         email,
@@ -33,14 +47,11 @@ export function installAutomation(runtime: AppRuntime): void {
       );
       await runtime.activateAccount(user.uid);
     },
-    async addFavourites(spotIds: string[]): Promise<void> {
+    async addFavourites(spotIds) {
       for (const spotId of spotIds)
         await addFavourite(runtime.activeAccount.getState().storage, spotId);
     },
-    async saveSessions(
-      recordings: SyntheticRecordingOptions[],
-      source: SessionSource = 'watch',
-    ): Promise<void> {
+    async saveSessions(recordings, source = 'watch') {
       const origin = {
         source,
         spots: runtime.device.catalogue.getState().spots,

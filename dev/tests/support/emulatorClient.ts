@@ -6,7 +6,7 @@ import { FUNCTIONS_REGION } from '@alun/core';
 import { createApiClient } from '@/api/apiClient';
 import { createFirebaseTransport } from '@/api/firebaseTransport';
 import { DEV_PROJECT_ID, getPorts, LOOPBACK_HOST, readBasePort } from '../../ports';
-import { createTestAccount } from './testAccounts';
+import { createTestAccount, type TestAccount } from './testAccounts';
 
 /** The app's own client, signed out, calling the Functions emulator over HTTP. */
 export function createEmulatorClient() {
@@ -21,7 +21,10 @@ export function createEmulatorClient() {
 }
 
 export async function createSignedInClient(accountOptions = {}) {
-  const account = await createTestAccount(accountOptions);
+  return signInClient(await createTestAccount(accountOptions));
+}
+
+export async function signInClient(account: TestAccount) {
   const { auth, transport } = createEmulatorClient();
   await signInWithEmailAndPassword(auth, account.email, account.password);
   return { ...account, auth, transport, api: createApiClient(transport, account.userId) };

@@ -11,6 +11,8 @@ export function createIsolatedContext(now = Date.now()) {
   return { ...createEmulatorContext(`demo-${randomUUID().slice(0, 18)}`), clock };
 }
 
+export type TestAccount = Awaited<ReturnType<typeof createTestAccount>>;
+
 export async function createTestAccount({
   context = sharedContext,
   plan = 'free',

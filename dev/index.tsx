@@ -4,6 +4,9 @@ import { getRuntime } from '@/runtime/appRuntime';
 import { installAutomation } from './automation';
 import { createBrowserServices } from './browserServices';
 import { DevShell } from './shell/DevShell';
+import { suppressDragClicks } from './shell/suppressDragClicks';
+
+suppressDragClicks();
 
 const services = createBrowserServices();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, PRIVACY_POLICY_VERSION } from '@alun/core';
+import { DAY_MS, PRIVACY_POLICY_VERSION, type Plan } from '@alun/core';
 import { createEmulatorContext } from '../../emulatorContext';
 
 /** Admin access to the project that the Functions emulator serves. */
@@ -18,6 +18,11 @@ export async function createTestAccount({
   plan = 'free',
   planExpiresAt = plan === 'pro' ? context.clock.getTime() + 30 * DAY_MS : null,
   hasConsent = true,
+}: {
+  context?: typeof sharedContext;
+  plan?: Plan;
+  planExpiresAt?: number | null;
+  hasConsent?: boolean;
 } = {}) {
   const now = context.clock.getTime();
   const email = `${randomUUID()}@alun.test`;

@@ -47,7 +47,10 @@ test('imports a recording once, and again after its deletion', async ({ app, pag
   await expect(page.getByTestId('total-waves')).toHaveText('2');
 });
 
-test('names the cause of a failed import and stores nothing', async ({ app, page }) => {
+test('stores nothing when an import fails or is cancelled, and names the cause', async ({
+  app,
+  page,
+}) => {
   const dialog = page.getByRole('dialog');
   await importFile(app, SURF_FILE.subarray(0, 2000));
   await expect(dialog).toContainText('This file is incomplete');
@@ -74,6 +77,25 @@ test('names the cause of a failed import and stores nothing', async ({ app, page
   });
   await app.getButton('Choose a file').click();
   await expect(dialog).toContainText('larger than 25 MB');
+
+  const slowFile = await page.evaluateHandle(() => {
+    const [read, release] = [Promise.withResolvers(), Promise.withResolvers()];
+    window.alunDev.runtime.services.files.pickFile = async () => ({
+      name: 'dawn.gpx',
+      byteCount: 1000,
+      readBytes: () => read.promise,
+      releaseFile: release.resolve,
+    });
+    return { read, release };
+  });
+  await app.getButton('Choose a file').click();
+  await expect(page.getByRole('progressbar', { name: 'Counting your waves' })).toBeVisible();
+  await app.getButton('Cancel').click();
+  await slowFile.evaluate(({ read, release }, bytes) => {
+    read.resolve(bytes);
+    return release.promise;
+  }, SURF_FILE);
+  await expect(dialog).toBeHidden();
   expect(await app.readSessions()).toEqual([]);
 });
 

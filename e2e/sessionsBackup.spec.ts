@@ -56,3 +56,14 @@ test('shows why a backup failed and retries it', async ({ app }) => {
   await app.getButton('Retry backup').click();
   await expect(app.getText('Backed up')).toBeVisible();
 });
+
+test('points to Your Data when the backup waits for consent', async ({ app, page }) => {
+  await page.addLocatorHandler(app.getButton('Not now'), (declineButton) => declineButton.click());
+  await app.launchApp();
+  await app.signIn(await createTestAccount({ plan: 'pro', hasConsent: false }));
+  await app.saveSessions(createDailyRecordings(1, { waveCount: 0 }));
+  await openNewestSession(app);
+  await expect(app.getText('Backup is off', { exact: true })).toBeVisible();
+  await app.getButton('Open Your Data').click();
+  await expect(page.getByRole('heading', { name: /^Your ?Data$/ })).toBeVisible();
+});

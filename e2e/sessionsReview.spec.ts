@@ -35,7 +35,7 @@ test('reviews, corrects and deletes a session', async ({ app, page }) => {
   await expect(page.getByTestId(/^total-/)).toHaveText(['2', '10 s', '18.0 km/h', '100 m']);
 
   await page.getByRole('button', { name: 'Change spot' }).click();
-  await page.getByRole('textbox', { name: 'Search by name or region' }).fill('bingin');
+  await page.getByRole('dialog').getByRole('textbox').fill('bingin');
   await app.expectAccessible();
   await page.getByRole('button', { name: 'Bingin' }).click();
   await expect(page.getByRole('heading', { name: 'Bingin' })).toBeVisible();
@@ -46,6 +46,7 @@ test('reviews, corrects and deletes a session', async ({ app, page }) => {
   // A note that cannot be saved must not hold the screen open after the deletion.
   await page.getByRole('textbox', { name: 'Note' }).fill('x'.repeat(1001));
   await app.getButton('Delete session').click();
+  await expect(page.getByRole('dialog')).toContainText('This can’t be undone.');
   await app.expectAccessible();
   await app.getButton('Delete').click();
   await expect(app.getText('Start a session on your watch.')).toBeVisible();
@@ -70,6 +71,12 @@ test('keeps the note on back, tab change, backgrounding and a failed save', asyn
   await expect(noteField).toHaveValue('🏄'.repeat(1001));
   await noteField.fill('🏄'.repeat(1000));
   await app.getButton('Back').click();
+  await getSessionRows(app).click();
+  await expect(noteField).toHaveValue('🏄'.repeat(1000));
+
+  await noteField.fill('x'.repeat(1001));
+  await app.getButton('Back').click();
+  await app.getButton('Discard changes').click();
   await getSessionRows(app).click();
   await expect(noteField).toHaveValue('🏄'.repeat(1000));
 

@@ -1,7 +1,7 @@
 import { computeSpeedRange, type Ride, type TrackPoint } from '@alun/core';
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
-import { memo, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { speedRamp } from '@/theme';
 import { SPEED_PROFILE_FILL_OPACITY, sessionSizes } from '@/theme/sessions';
@@ -9,10 +9,10 @@ import { SPEED_PROFILE_FILL_OPACITY, sessionSizes } from '@/theme/sessions';
 type Props = { ride: Ride; width: number };
 
 const { speedProfileHeight: HEIGHT, speedProfileLineWidth: LINE_WIDTH } = sessionSizes;
-const GRADIENT_ID = 'speedProfileGradient';
 
 /** Speed over time from a baseline of zero, in the colours of the ride's track. */
 export const SpeedProfile = memo(function SpeedProfile({ ride, width }: Props): ReactElement {
+  const gradientId = useId();
   const { minKmh, maxKmh } = computeSpeedRange([ride]);
   const scaleX = scaleLinear([0, ride.durationS], [0, width]);
   const scaleY = scaleLinear([0, maxKmh], [HEIGHT, LINE_WIDTH]);
@@ -26,7 +26,7 @@ export const SpeedProfile = memo(function SpeedProfile({ ride, width }: Props): 
     <Svg aria-hidden testID="speed-profile" width={width} height={HEIGHT}>
       <Defs>
         <LinearGradient
-          id={GRADIENT_ID}
+          id={gradientId}
           gradientUnits="userSpaceOnUse"
           x1={0}
           x2={0}
@@ -40,13 +40,13 @@ export const SpeedProfile = memo(function SpeedProfile({ ride, width }: Props): 
       </Defs>
       <Path
         d={createAreaPath(ride.points) ?? ''}
-        fill={`url(#${GRADIENT_ID})`}
+        fill={`url(#${gradientId})`}
         fillOpacity={SPEED_PROFILE_FILL_OPACITY}
       />
       <Path
         d={createLinePath(ride.points) ?? ''}
         fill="none"
-        stroke={`url(#${GRADIENT_ID})`}
+        stroke={`url(#${gradientId})`}
         strokeWidth={LINE_WIDTH}
       />
     </Svg>

@@ -1,4 +1,4 @@
-import { computeDistanceM, searchSpots, type Session, type Spot } from '@alun/core';
+import { searchSpots, type Session, type Spot } from '@alun/core';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { MessageView } from '@/components/MessageView';
 import { PillButton } from '@/components/PillButton';
+import { formatSpotLocation, sortByDistance } from '@/components/spots/spotLocation';
 import { TextField } from '@/components/TextField';
 import { useSessionActions } from '@/hooks/sessions/useSessionActions';
 import { useSpot, useSpots } from '@/hooks/useSpots';
@@ -17,11 +18,8 @@ type Props = { session: Session; onClose: () => void };
 
 /** A wrong spot is usually a neighbour of the right one, so the nearest come first. */
 function sortSuggestions(spots: readonly Spot[], currentSpot: Spot | null): Spot[] {
-  return [...spots].sort((left, right) =>
-    currentSpot === null
-      ? left.name.localeCompare(right.name)
-      : computeDistanceM(currentSpot, left) - computeDistanceM(currentSpot, right),
-  );
+  if (currentSpot !== null) return sortByDistance(spots, currentSpot);
+  return [...spots].sort((left, right) => left.name.localeCompare(right.name));
 }
 
 export function SpotPicker({ session: { id, spotId }, onClose }: Props): ReactElement {
@@ -66,7 +64,7 @@ export function SpotPicker({ session: { id, spotId }, onClose }: Props): ReactEl
         renderItem={({ item: spot }) => (
           <ListRow
             title={spot.name}
-            subtitle={[...new Set([spot.area, spot.region])].join(', ')}
+            subtitle={formatSpotLocation(spot)}
             value={spot.id === spotId ? t('spot.current') : undefined}
             accessory={null}
             onPress={() => selectSpot(spot)}

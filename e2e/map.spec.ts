@@ -8,6 +8,7 @@ import {
   openSpotPreview,
   recordForecastRequests,
 } from './support/mapScreens';
+import { createDailyRecordings } from './support/sessionScreens';
 
 const RATING = /Flat|Poor|Fair|Good|Epic/;
 
@@ -147,4 +148,17 @@ test('keeps search and previews working without WebGL', async ({ app, page }) =>
   await app.launchApp();
   await expect(await openSpotPreview(app, 'Uluwatu')).toContainText('°C');
   await expect(app.getText('This browser can’t draw the map')).toBeInViewport();
+});
+
+test('releases the WebGL context when a map unmounts', async ({ app, page }) => {
+  await app.launchApp();
+  await app.saveSessions(createDailyRecordings(1));
+  await app.openScreen('Session', { sessionId: 'day-1' });
+  const context = await page
+    .locator('canvas')
+    .evaluateHandle((canvas) => canvas.getContext('webgl2'));
+  const isContextLost = () => context.evaluate((webGl) => webGl.isContextLost());
+  expect(await isContextLost()).toBe(false);
+  await app.getButton('Back').click();
+  await expect.poll(isContextLost).toBe(true);
 });

@@ -1,5 +1,6 @@
 import { ApiError } from '@alun/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import type { AccountStorage } from '@/storage/accountStorage';
 import { listFavourites } from '@/storage/favourites';
 import { moveGuestData } from '@/storage/moveGuestData';
@@ -39,7 +40,7 @@ export function useGuestData(): GuestData {
   const account = useAccount();
   const queryClient = useQueryClient();
   const isSignedIn = account.userId !== null;
-  const queryKey = [account.queryKey, 'guestData'];
+  const queryKey = useMemo(() => [account.queryKey, 'guestData'], [account.queryKey]);
   const { data, isPending } = useQuery({
     queryKey,
     queryFn: async (): Promise<GuestDataState> => {
@@ -55,6 +56,14 @@ export function useGuestData(): GuestData {
   });
   const { sessionCount = 0, favouriteCount = 0, isOfferAnswered = false } = data ?? {};
   const isMovable = isSignedIn && sessionCount + favouriteCount > 0;
+
+  // A watch session that was recorded signed out can reach the guest's storage at any time.
+  useEffect(() => {
+    const subscription = getAccountStorage(null).then(({ sessions }) =>
+      sessions.revision.subscribe(() => void queryClient.invalidateQueries({ queryKey })),
+    );
+    return () => void subscription.then((unsubscribe) => unsubscribe());
+  }, [getAccountStorage, queryClient, queryKey]);
 
   function updateState(changes: Partial<GuestDataState>): void {
     queryClient.setQueryData<GuestDataState>(

@@ -17,6 +17,9 @@ function convertError(error: unknown): ApiError {
   if (data?.details !== undefined)
     return new ApiError(data.code, data.details.reason, data.message);
   if (data?.code === 'deadline-exceeded') return new ApiError(data.code, 'timeout', data.message);
+  // `onCall` itself refuses an expired ID token, without details.
+  if (data?.code === 'unauthenticated')
+    return new ApiError(data.code, 'tokenExpired', data.message);
   // The SDK reports a network failure and a server crash alike, as `internal` without details.
   return new ApiError('unavailable', 'unreachable', String(error));
 }

@@ -20,6 +20,8 @@ async function handleRejectedToken(auth: Auth, reason: string | null): Promise<v
   if (reason === 'tokenRejected') await signOut(auth);
   // The user still exists while a deletion is in progress; reload() signs out once it is gone.
   else if (reason === 'accountDeleted') await auth.currentUser?.reload();
+  // The SDK times the expiry on the phone's clock, so setting that back suspends its refresh.
+  else if (reason === 'tokenExpired') await auth.currentUser?.getIdToken(true);
 }
 
 function createTransport({ firebase: { auth, functions }, connectivity }: AppServices): Transport {

@@ -12,13 +12,14 @@ import { dispatchOperation, type Caller, type Operation } from './operation';
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
 
-const REJECTED_TOKEN_CODES = new Set([
-  'auth/argument-error',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/user-disabled',
-  'auth/user-not-found',
-]);
+/** The app signs out on `tokenRejected` and only refreshes its ID token on `tokenExpired`. */
+const TOKEN_ERROR_REASONS: Partial<Record<string, string>> = {
+  'auth/argument-error': 'tokenRejected',
+  'auth/id-token-expired': 'tokenExpired',
+  'auth/id-token-revoked': 'tokenRejected',
+  'auth/user-disabled': 'tokenRejected',
+  'auth/user-not-found': 'accountDeleted',
+};
 
 /** `onCall` checks only the signature; `checkRevoked` also rejects revoked and deleted users. */
 async function verifyCaller(auth: Auth, request: CallableRequest<unknown>): Promise<Caller | null> {
@@ -32,9 +33,10 @@ async function verifyCaller(auth: Auth, request: CallableRequest<unknown>): Prom
       signedInAt: token.auth_time * SECOND_MS,
     };
   } catch (error) {
-    if (error instanceof FirebaseAuthError && REJECTED_TOKEN_CODES.has(error.code)) {
-      const reason = error.code === 'auth/user-not-found' ? 'accountDeleted' : 'tokenRejected';
-      throw new ApiError('unauthenticated', reason, `ID token rejected: ${error.code}`);
+    if (error instanceof FirebaseAuthError) {
+      const reason = TOKEN_ERROR_REASONS[error.code];
+      if (reason !== undefined)
+        throw new ApiError('unauthenticated', reason, `ID token rejected: ${error.code}`);
     }
     throw error;
   }

@@ -56,9 +56,12 @@ export async function openAccountManager(
     return userId === null || isDeletedUser(userId) ? guest : openUserStorage(userId);
   }
 
-  // Finishes an eraseAccount call that was interrupted.
-  for (const userId of listStoredUserIds(keys).filter(isDeletedUser))
+  async function destroyUserStorage(userId: string): Promise<void> {
     await (await openUserStorage(userId)).records.destroyStore();
+  }
+
+  // Finishes an eraseAccount call that was interrupted. After a failure, the next launch tries again.
+  await Promise.allSettled(listStoredUserIds(keys).filter(isDeletedUser).map(destroyUserStorage));
 
   const initialStorage = await getAccountStorage(device.accounts.getState().activeUserId);
   const activeAccount = createStore(() => createAccountScope(initialStorage, dependencies));
@@ -78,13 +81,20 @@ export async function openAccountManager(
     });
   }
 
-  async function eraseAccount(userId: string): Promise<void> {
-    await device.accounts.updateState(({ activeUserId, deletedUserHashes }) => ({
+  function markUserDeleted(userId: string): Promise<void> {
+    return device.accounts.updateState(({ activeUserId, deletedUserHashes }) => ({
       activeUserId: activeUserId === userId ? null : activeUserId,
       deletedUserHashes: [...new Set([...deletedUserHashes, computeSha256(userId)])],
     }));
-    if (activeAccount.getState().userId === userId) await activateAccount(null);
-    await (await openUserStorage(userId)).records.destroyStore();
+  }
+
+  async function eraseAccount(userId: string): Promise<void> {
+    // Full storage refuses these writes until the removal frees space; the last call repeats them.
+    await markUserDeleted(userId).catch(() => undefined);
+    if (activeAccount.getState().userId === userId)
+      await activateAccount(null).catch(() => undefined);
+    await destroyUserStorage(userId);
+    await markUserDeleted(userId);
   }
 
   return { device, activeAccount, getAccountStorage, activateAccount, eraseAccount };

@@ -2,7 +2,7 @@ import { createApiClient, type Transport } from '@/api/apiClient';
 import type { Billing } from '@/services/billing/billing';
 import type { Connectivity } from '@/services/connectivity/connectivity';
 import type { HealthStore } from '@/services/health/healthStore';
-import type { AccountStorage } from '@/storage/accountStorage';
+import { hasUnrecordedPurchase, type AccountStorage } from '@/storage/accountStorage';
 import { applyPendingErasures } from '@/storage/sessions/erasure';
 import { fillConditions } from '@/sync/fillConditions';
 import { createPurchaseSync, type PurchaseSync } from '@/sync/purchases';
@@ -49,10 +49,7 @@ export function createAccountScope(
 
   const entitlementTask = createRetryingTask({
     signal,
-    hasPendingWork: () => {
-      const { pendingReceipts, isPurchaseInProgress } = storage.billing.getState();
-      return pendingReceipts.length > 0 || isPurchaseInProgress;
-    },
+    hasPendingWork: () => hasUnrecordedPurchase(storage),
     runTask: async () => {
       if (canReachAccount()) await purchases.refreshEntitlement();
     },

@@ -59,7 +59,11 @@ export async function openAccountStorage({
   const sessions = new SessionTable(records);
   const [profile, billing, settings, favourites, sync] = await Promise.all([
     openPersistedStore(records, 'profile', profileRecordSchema, INITIAL_PROFILE),
-    openPersistedStore(records, 'billing', billingRecordSchema, INITIAL_BILLING_RECORD),
+    openPersistedStore(records, 'billing', billingRecordSchema, {
+      ...INITIAL_BILLING_RECORD,
+      // An unreadable record may hold a receipt, so the store is asked again.
+      isPurchaseInProgress: records.hasRecord('billing'),
+    }),
     openPersistedStore(records, 'settings', settingsRecordSchema, {
       settings: { ...initialSettings, updatedAt: 0 },
       isUploadPending: true,
@@ -81,6 +85,12 @@ export function createEditTimestamp(
   previousTimestamp: number = 0,
 ): number {
   return Math.max(clock.getTime(), previousTimestamp + 1, sync.getState().minTimestamp);
+}
+
+/** True while the store may have charged for a purchase that the server has not recorded. */
+export function hasUnrecordedPurchase({ billing }: AccountStorage): boolean {
+  const { pendingReceipts, isPurchaseInProgress } = billing.getState();
+  return pendingReceipts.length > 0 || isPurchaseInProgress;
 }
 
 export function listStoredUserIds(keys: readonly string[]): string[] {

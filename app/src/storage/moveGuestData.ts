@@ -1,8 +1,9 @@
+import { hasReview, mergeSessions, type PackedDetails } from '@alun/core';
+import { workoutSchema } from '@/services/health/healthStore';
 import { createEditTimestamp, type AccountStorage } from './accountStorage';
 import { addFavourite, listFavourites, removeFavourite } from './favourites';
 import { insertSession, resolveSessionId } from './sessions/saveSession';
-import type { SessionRecord } from './sessions/sessionTable';
-import { hasReview, mergeSessions, type PackedDetails } from '@alun/core';
+import { getRelatedName, type SessionRecord } from './sessions/sessionTable';
 
 /** Returns false when the account's own copy is unreadable, so the guest's must be kept. */
 async function copySession(
@@ -46,12 +47,21 @@ export async function moveGuestData(guest: AccountStorage, account: AccountStora
       !(await account.sessions.runUpdate(() => copySession(account, record, details)))
     )
       continue;
+    const workout = await guest.records.readRecord(
+      getRelatedName('pendingWorkout', id),
+      workoutSchema,
+    );
     // The tombstone stops a repeated watch transfer from giving the guest a second copy.
     await guest.sessions.runUpdate(() =>
       source === 'watch'
         ? guest.sessions.deleteSessions([id], 'deletedSession')
         : guest.sessions.removeSessions([id]),
     );
+    // Queued after the guest's entry is removed, so an interruption cannot write it twice.
+    if (workout !== undefined)
+      await account.sessions.runUpdate(() =>
+        account.sessions.writeRelated('pendingWorkout', [id], workout),
+      );
   }
   for (const { spotId } of listFavourites(guest.favourites.getState())) {
     if (await addFavourite(account, spotId)) await removeFavourite(guest, spotId);

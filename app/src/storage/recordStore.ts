@@ -94,6 +94,15 @@ export class RecordStore {
     }
   }
 
+  /** Removes the copies that `writeRecords` set aside, selected by their original name. */
+  removeQuarantinedRecords(isSelected: (name: string) => boolean): Promise<void> {
+    return this.removeRecords(
+      this.listNames(QUARANTINE_PREFIX).filter((copyName) =>
+        isSelected(copyName.slice(copyName.indexOf('/', QUARANTINE_PREFIX.length) + 1)),
+      ),
+    );
+  }
+
   /** Removes every record and refuses later writes, such as those of a late response. */
   async destroyStore(): Promise<void> {
     this.isDestroyed = true;

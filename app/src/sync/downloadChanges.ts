@@ -68,7 +68,13 @@ async function applyRemoteErasures(
     await storage.sync.updateState((state) => ({
       ...state,
       appliedErasureCutoffs: { ...state.appliedErasureCutoffs, [kind]: cutoff },
-      minTimestamp: Math.max(state.minTimestamp, cutoff + 1),
+      // It decreases when the server clamped a cutoff. A future minimum would give successive edits
+      // the same timestamp, and the server would discard the second as a repeat.
+      minTimestamp:
+        Math.max(
+          ...Object.values(cutoffs),
+          ...state.pendingErasures.map((erasure) => erasure.cutoff),
+        ) + 1,
     }));
   }
 }
@@ -90,10 +96,13 @@ async function downloadPage({ storage, api }: SyncContext): Promise<boolean> {
     settings === null || current.isUploadPending ? current : { settings, isUploadPending: false },
   );
   await storage.favourites.updateState((current) => ({ ...current, confirmed: favourites }));
-  if (changes.cursor.backupGeneration !== (cursor?.backupGeneration ?? 0))
-    await markBackupRemoved(storage);
+  const isBackupRemoved = changes.cursor.backupGeneration !== (cursor?.backupGeneration ?? 0);
+  if (isBackupRemoved) await markBackupRemoved(storage);
   await applyRemoteErasures(storage, changes.erasureCutoffs);
   await storeSessions(storage, changes);
+  // A free cursor restarts the Pro history, which would download it again at every renewal.
+  const isRenewalUnverified = entitlement.plan !== changes.cursor.plan;
+  if (isRenewalUnverified && cursor?.plan === 'pro' && !isBackupRemoved) return false;
   // The cursor is stored last, so an interrupted page is downloaded again.
   await storage.sync.updateState((state) => ({
     ...state,

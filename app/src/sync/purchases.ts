@@ -41,11 +41,14 @@ export function createPurchaseSync(
     await storage.profile.updateState((profile) => ({ ...profile, entitlement }));
   }
 
-  function queueReceipts(receipts: readonly string[]): Promise<void> {
+  function queueReceipts(
+    receipts: readonly string[],
+    isPurchaseInProgress: boolean = false,
+  ): Promise<void> {
     return storage.billing.updateState((record) => ({
       ...record,
       pendingReceipts: [...new Set([...record.pendingReceipts, ...receipts])],
-      isPurchaseInProgress: false,
+      isPurchaseInProgress,
     }));
   }
 
@@ -86,14 +89,18 @@ export function createPurchaseSync(
 
   return {
     async purchasePlan(planId) {
+      // A cancellation or a refusal says nothing about an earlier attempt with an unknown outcome.
+      const wasInterrupted = storage.billing.getState().isPurchaseInProgress;
       isStoreSheetOpen = true;
       try {
         await storage.billing.updateState((record) => ({ ...record, isPurchaseInProgress: true }));
         const receipt = await billing?.purchase(planId);
-        return await submitReceipts(receipt ? [receipt] : []);
+        if (receipt) return await submitReceipts([receipt]);
+        await queueReceipts([], wasInterrupted);
+        return 'none';
       } catch (error) {
         // Only a refusal proves that nothing was charged.
-        if (getErrorReason(error) === 'purchaseRefused') await queueReceipts([]);
+        if (getErrorReason(error) === 'purchaseRefused') await queueReceipts([], wasInterrupted);
         throw error;
       } finally {
         isStoreSheetOpen = false;

@@ -3,6 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+/**
+ * The runs that changes may start before a retry is due. A failing run also writes, so without a
+ * limit two failing tasks would notify each other with no backoff.
+ */
+const MAX_EARLY_RUN_COUNT = 3;
 
 export interface TaskStatus {
   isRunning: boolean;
@@ -30,6 +35,7 @@ export function createRetryingTask({ runTask, hasPendingWork, signal }: TaskOpti
   let activeRun: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let earlyRunCount = 0;
   let isRequested = false;
   let hasChanged = false;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -51,6 +57,7 @@ export function createRetryingTask({ runTask, hasPendingWork, signal }: TaskOpti
     activeRun = null;
     if (failureReason === null) {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      earlyRunCount = 0;
     } else if (!signal.aborted) {
       retryTimer = setTimeout(runNow, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
@@ -58,16 +65,25 @@ export function createRetryingTask({ runTask, hasPendingWork, signal }: TaskOpti
     status.setState({ isRunning: false, failureReason });
   }
 
-  function runNow(): Promise<void> {
+  function requestRun(): Promise<void> {
     clearTimeout(retryTimer);
     isRequested = true;
     activeRun ??= Promise.resolve().then(runUntilIdle);
     return activeRun;
   }
 
+  function runNow(): Promise<void> {
+    earlyRunCount = 0;
+    return requestRun();
+  }
+
   function notifyChange(): void {
-    if (activeRun !== null) hasChanged = true;
-    else if (hasPendingWork()) void runNow();
+    if (activeRun !== null) {
+      hasChanged = true;
+    } else if (earlyRunCount < MAX_EARLY_RUN_COUNT && hasPendingWork()) {
+      earlyRunCount += 1;
+      void requestRun();
+    }
   }
 
   return { status, runNow, notifyChange };

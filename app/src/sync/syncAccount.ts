@@ -6,8 +6,13 @@ import { uploadErasures } from './uploadErasures';
 import { uploadFavourites, uploadSettings } from './uploadPreferences';
 import { queueRemainingSessions, uploadDeletions, uploadSessions } from './uploadSessions';
 
-function hasUploadableSessions({ profile, sessions }: AccountStorage): boolean {
-  return profile.getState().consent !== null && sessions.listRelatedIds('pendingUpload').length > 0;
+/** Uploads wait for erasures: a cutoff that the server clamps afterwards would cover them. */
+function hasUploadableSessions({ profile, sessions, sync }: AccountStorage): boolean {
+  return (
+    profile.getState().consent !== null &&
+    sync.getState().pendingErasures.length === 0 &&
+    sessions.listRelatedIds('pendingUpload').length > 0
+  );
 }
 
 export function hasPendingChanges(storage: AccountStorage): boolean {

@@ -1,6 +1,11 @@
 import { eraseSessionDataContract, eraseTracks, type ErasureKind } from '@alun/core';
 import { defineOperation } from '../shared/operation';
-import { issueServerTimestamp, runSyncTransaction, type SyncTransaction } from './syncTransaction';
+import {
+  clampEditTimestamp,
+  issueServerTimestamp,
+  runSyncTransaction,
+  type SyncTransaction,
+} from './syncTransaction';
 
 /** 40 sessions of 500 rides stay under the 4 MiB that one commit can carry. */
 const TRACK_PAGE_SIZE = 40;
@@ -52,7 +57,12 @@ export const eraseSessionData = defineOperation(
   (context, { caller, input }) =>
     runSyncTransaction(context, caller, async (sync) => {
       const { erasureCutoffs } = sync.state;
-      const cutoff = Math.max(erasureCutoffs[input.kind], Math.min(input.cutoff, sync.now));
+      const storedCutoff = erasureCutoffs[input.kind];
+      // Clamped once: a cutoff that advanced with each page would match the erased reviews again.
+      const cutoff = Math.max(
+        storedCutoff,
+        clampEditTimestamp(sync, input.kind, input.cutoff, storedCutoff),
+      );
       erasureCutoffs[input.kind] = cutoff;
       return { isComplete: await PAGE_ERASERS[input.kind](sync, cutoff) };
     }),

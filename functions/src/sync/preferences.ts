@@ -42,7 +42,11 @@ export const updateFavourites = defineOperation(
           -MAX_APPLIED_OPERATION_COUNT,
         ),
       } satisfies FavouritesDocument);
-      return update;
+      // Derived from the whole request, so the repeat of a lost response reports them too.
+      const rejectedSpotIds = applyFavouriteOperations([], input.operations, Infinity)
+        .favourites.map(({ spotId }) => spotId)
+        .filter((spotId) => !update.favourites.some((favourite) => favourite.spotId === spotId));
+      return { favourites: update.favourites, rejectedSpotIds };
     }),
 );
 

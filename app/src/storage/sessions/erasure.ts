@@ -1,12 +1,13 @@
 import { eraseReview, eraseTracks, type Erasure, type ErasureKind } from '@alun/core';
 import { createEditTimestamp, type AccountStorage } from '../accountStorage';
+import { getRelatedName, SUMMARY_PREFIX } from './sessionTable';
 
 /** Idempotent, so an interrupted erasure is repeated. */
-export function applyErasure(
-  { sessions }: AccountStorage,
-  { kind, cutoff }: Erasure,
-): Promise<void> {
+export function applyErasure(storage: AccountStorage, { kind, cutoff }: Erasure): Promise<void> {
+  const { sessions } = storage;
   return sessions.runUpdate(async () => {
+    const namePrefix = kind === 'reviews' ? SUMMARY_PREFIX : getRelatedName('sessionDetails', '');
+    await storage.records.removeQuarantinedRecords((name) => name.startsWith(namePrefix));
     const records = await sessions.readSessions();
     if (kind === 'reviews') {
       const erasedRecords = records.flatMap((record) => {
@@ -16,11 +17,16 @@ export function applyErasure(
       await sessions.writeSessions(erasedRecords);
       return;
     }
-    for (const { session } of records) {
-      const details =
-        session.createdAt < cutoff ? await sessions.readDetails(session.id) : undefined;
-      if (details?.track)
-        await sessions.writeRelated('sessionDetails', [session.id], {
+    const laterIds = new Set(
+      records.flatMap(({ session }) => (session.createdAt < cutoff ? [] : session.id)),
+    );
+    // An unreadable record can still hold positions, so the erasure covers it too.
+    for (const id of sessions.listRelatedIds('sessionDetails')) {
+      if (laterIds.has(id)) continue;
+      const details = await sessions.readDetails(id);
+      if (details === undefined) await sessions.removeRelated('sessionDetails', [id]);
+      else if (details.track !== '')
+        await sessions.writeRelated('sessionDetails', [id], {
           ...details,
           ...eraseTracks(details),
         });
@@ -48,7 +54,8 @@ export async function requestErasure(storage: AccountStorage, kind: ErasureKind)
   const latestTimestamp = (await storage.sessions.readSessions()).reduce(
     (latest, { session }) =>
       Math.max(latest, kind === 'tracks' ? session.createdAt : session.updatedAt),
-    0,
+    // On a slow clock, the cursor covers the account's sessions that this phone does not hold.
+    storage.sync.getState().cursor?.serverUpdatedAt ?? 0,
   );
   const cutoff = createEditTimestamp(storage, latestTimestamp);
   await storage.sync.updateState((state) => ({

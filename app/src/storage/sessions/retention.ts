@@ -1,8 +1,10 @@
 import { PLAN_LIMITS, type Session } from '@alun/core';
-import type { AccountStorage } from '../accountStorage';
+import { hasUnrecordedPurchase, type AccountStorage } from '../accountStorage';
 import type { SessionRecord } from './sessionTable';
 
 const RETAINED_COUNT = PLAN_LIMITS.free.sessionCount;
+/** Bounds the reads for a long uploaded history. A phone-only session beyond it stays hidden. */
+const MAX_SCANNED_COUNT = 5 * RETAINED_COUNT;
 
 /** True under Pro, and after `planExpiresAt` until the server has ruled out a renewal. */
 export function backsUpAllSessions({ userId, profile }: AccountStorage): boolean {
@@ -10,10 +12,8 @@ export function backsUpAllSessions({ userId, profile }: AccountStorage): boolean
 }
 
 function appliesFreeRetention(storage: AccountStorage): boolean {
-  return (
-    storage.userId === null ||
-    (storage.profile.getState().isDownloaded && !backsUpAllSessions(storage))
-  );
+  const isPlanKnown = storage.profile.getState().isDownloaded && !hasUnrecordedPurchase(storage);
+  return storage.userId === null || (isPlanKnown && !backsUpAllSessions(storage));
 }
 
 /** Selects the sessions that are neither uploaded nor queued. */
@@ -31,9 +31,9 @@ export function selectPhoneOnlySessions(
 /** Removes sessions beyond the free plan's newest 10, except uploaded and queued ones. */
 export async function pruneSessions(storage: AccountStorage): Promise<void> {
   if (!appliesFreeRetention(storage) || storage.sessions.listIds().length <= RETAINED_COUNT) return;
-  const olderRecords = (await storage.sessions.readSessions()).slice(RETAINED_COUNT);
+  const records = await storage.sessions.readNewestSessions(MAX_SCANNED_COUNT);
   await storage.sessions.removeSessions(
-    selectPhoneOnlySessions(storage, olderRecords).map(({ id }) => id),
+    selectPhoneOnlySessions(storage, records.slice(RETAINED_COUNT)).map(({ id }) => id),
   );
 }
 
@@ -50,7 +50,7 @@ export async function previewRetention(
   startedAt: number,
 ): Promise<RetentionPreview> {
   if (!appliesFreeRetention(storage)) return { removedSessions: [], isTooOld: false };
-  const records = await storage.sessions.readSessions();
+  const records = await storage.sessions.readNewestSessions(MAX_SCANNED_COUNT);
   const isTooOld =
     records.filter(({ session }) => session.startedAt > startedAt).length >= RETAINED_COUNT;
   const olderRecords = records.slice(isTooOld ? RETAINED_COUNT : RETAINED_COUNT - 1);

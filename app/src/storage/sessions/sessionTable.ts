@@ -21,7 +21,7 @@ const TOMBSTONE_KINDS = ['pendingDeletion', 'deletedSession'] as const;
 export type RelatedKind =
   (typeof ATTACHMENT_KINDS)[number] | (typeof TOMBSTONE_KINDS)[number] | 'pendingWorkout';
 
-const SUMMARY_PREFIX = 'session/';
+export const SUMMARY_PREFIX = 'session/';
 const TIMESTAMP_LENGTH = 15;
 const ID_OFFSET = SUMMARY_PREFIX.length + TIMESTAMP_LENGTH + 1;
 
@@ -32,6 +32,11 @@ function getSummaryName({ startedAt, id }: Pick<Session, 'startedAt' | 'id'>): s
 
 export function getRelatedName(kind: RelatedKind, sessionId: string): string {
   return `${kind}/${sessionId}`;
+}
+
+/** The inverse of `getSummaryName` and `getRelatedName`. */
+function getSessionId(name: string): string | undefined {
+  return name.startsWith(SUMMARY_PREFIX) ? name.slice(ID_OFFSET) : name.split('/')[1];
 }
 
 /**
@@ -151,6 +156,9 @@ export class SessionTable {
     );
     await this.removeSessions(ids);
     await this.removeRelated('pendingWorkout', ids);
+    await this.records.removeQuarantinedRecords((name) =>
+      ids.some((id) => id === getSessionId(name)),
+    );
   }
 
   readDetails(id: string): Promise<PackedDetails | undefined> {

@@ -1,3 +1,174 @@
 import { defineMessages } from '../defineMessages';
+import { accountDataActions } from './accountDataActions';
+import { accountDataInventory } from './accountDataInventory';
+import { accountDataItems } from './accountDataItems';
 
-export const accountData = defineMessages({ en: {}, id: {} });
+export const accountData = defineMessages({
+  en: {
+    ...accountDataActions.en,
+    ...accountDataInventory.en,
+    items: accountDataItems.en,
+    title: 'Your Data',
+    introduction: 'What Alun keeps about you, why and where. The counts are for this phone.',
+    guestIntroduction: 'You’re not signed in, so this data is only on your phone and watch.',
+    sections: {
+      phone: 'On this phone',
+      controls: 'Your controls',
+      items: 'What’s kept, where and how long',
+      privacy: 'Privacy',
+    },
+    summary: {
+      sessions_one: '{{count, number}} session',
+      sessions_other: '{{count, number}} sessions',
+      waves_one: '{{count, number}} wave',
+      waves_other: '{{count, number}} waves',
+      purchases_one: '{{count}} purchase',
+      purchases_other: '{{count}} purchases',
+      spots_one: '{{count}} spot surfed',
+      spots_other: '{{count}} spots surfed',
+      notes_one: '{{count, number}} note',
+      notes_other: '{{count, number}} notes',
+      favourites_one: '{{count}} favourite',
+      favourites_other: '{{count}} favourites',
+      none: 'None',
+      noAccount: 'No account',
+    },
+    counts: {
+      sessionCount: 'Sessions',
+      waveCount: 'Waves',
+      strokeCount: 'Paddle strokes',
+      workoutCount: 'Workouts saved',
+      trackCount: 'Sessions with GPS',
+      pointCount: 'GPS points',
+      ratingCount: 'Ratings',
+      noteCount: 'Notes',
+      correctionCount: 'Wave corrections',
+      favouriteCount: 'Favourites',
+    },
+    accountCounts: {
+      sessionCount: 'Sessions in your account',
+      trackCount: 'With GPS in your account',
+    },
+    backup: {
+      title: 'Backup',
+      on: 'On',
+      off: 'Off',
+      turnOn: 'Turn on backup',
+      turnOff: 'Turn off backup',
+      granted: 'You allowed this on {{date}}, under privacy policy {{version}}.',
+      states: {
+        free: 'Sessions that you rate or add a note to are saved to your account, with their GPS tracks and fitness data.',
+        pro: 'Every session is saved to your account, with its GPS tracks and fitness data.',
+        noConsent:
+          'No session is saved to your account, so you couldn’t restore them on a new phone.',
+        unknown: 'Your backup choice will show here once Alun has reached your account.',
+      },
+    },
+    locationAccess: {
+      title: 'Location access',
+      granted: 'Allowed while you use the app. Change it in Settings.',
+      denied: 'Not allowed. Change it in Settings.',
+      undetermined: 'Not allowed yet. Allow it to see the nearest spots.',
+    },
+    purchases: {
+      history: 'Purchase history',
+      empty: 'No purchases',
+      pending: 'A purchase is waiting to reach your account. We’ll keep trying.',
+      storeHint:
+        'Payments, cancellations and refunds are in your App Store or Google Play account.',
+      statuses: { active: 'Active', trial: 'Free trial', cancelled: 'Cancelled', ended: 'Ended' },
+    },
+    contactInfo: {
+      guest: 'Without an account, Alun has no email address or phone number for you.',
+    },
+    identifiers: {
+      guest: 'Without an account, you have no account ID or sign-in details.',
+      manage: 'Manage ways to sign in',
+    },
+    editFavourites: 'Edit favourites',
+  },
+  id: {
+    ...accountDataActions.id,
+    ...accountDataInventory.id,
+    items: accountDataItems.id,
+    title: 'Data Kamu',
+    introduction:
+      'Data yang Alun simpan tentangmu, alasannya, dan tempatnya. Jumlah di bawah ini untuk ponsel ini.',
+    guestIntroduction: 'Kamu belum masuk, jadi data ini hanya ada di ponsel dan jammu.',
+    sections: {
+      phone: 'Di ponsel ini',
+      controls: 'Kendalimu',
+      items: 'Apa, di mana, dan berapa lama',
+      privacy: 'Privasi',
+    },
+    summary: {
+      sessions_one: '{{count, number}} sesi',
+      sessions_other: '{{count, number}} sesi',
+      waves_one: '{{count, number}} ombak',
+      waves_other: '{{count, number}} ombak',
+      purchases_one: '{{count}} pembelian',
+      purchases_other: '{{count}} pembelian',
+      spots_one: '{{count}} spot',
+      spots_other: '{{count}} spot',
+      notes_one: '{{count, number}} catatan',
+      notes_other: '{{count, number}} catatan',
+      favourites_one: '{{count}} favorit',
+      favourites_other: '{{count}} favorit',
+      none: 'Tidak ada',
+      noAccount: 'Tanpa akun',
+    },
+    counts: {
+      sessionCount: 'Sesi',
+      waveCount: 'Ombak',
+      strokeCount: 'Kayuhan',
+      workoutCount: 'Olahraga tersimpan',
+      trackCount: 'Sesi dengan GPS',
+      pointCount: 'Titik GPS',
+      ratingCount: 'Nilai',
+      noteCount: 'Catatan',
+      correctionCount: 'Koreksi ombak',
+      favouriteCount: 'Favorit',
+    },
+    accountCounts: { sessionCount: 'Sesi di akunmu', trackCount: 'Sesi dengan GPS di akunmu' },
+    backup: {
+      title: 'Pencadangan',
+      on: 'Aktif',
+      off: 'Nonaktif',
+      turnOn: 'Aktifkan pencadangan',
+      turnOff: 'Matikan pencadangan',
+      granted: 'Kamu mengizinkannya pada {{date}}, berdasarkan kebijakan privasi {{version}}.',
+      states: {
+        free: 'Sesi yang kamu beri nilai atau catatan disimpan ke akunmu, beserta jejak GPS dan data kebugarannya.',
+        pro: 'Semua sesi disimpan ke akunmu, beserta jejak GPS dan data kebugarannya.',
+        noConsent:
+          'Tidak ada sesi yang disimpan ke akunmu, jadi sesimu tidak bisa dipulihkan di ponsel baru.',
+        unknown: 'Pilihan pencadanganmu akan tampil di sini setelah Alun terhubung ke akunmu.',
+      },
+    },
+    locationAccess: {
+      title: 'Akses lokasi',
+      granted: 'Diizinkan saat aplikasi dipakai. Ubah di Pengaturan.',
+      denied: 'Tidak diizinkan. Ubah di Pengaturan.',
+      undetermined: 'Belum diizinkan. Izinkan untuk melihat spot terdekat.',
+    },
+    purchases: {
+      history: 'Riwayat pembelian',
+      empty: 'Belum ada pembelian',
+      pending: 'Ada pembelian yang belum tercatat di akunmu. Kami akan terus mencoba.',
+      storeHint:
+        'Pembayaran, pembatalan, dan pengembalian dana ada di akun App Store atau Google Play-mu.',
+      statuses: {
+        active: 'Aktif',
+        trial: 'Uji coba gratis',
+        cancelled: 'Dibatalkan',
+        ended: 'Berakhir',
+      },
+    },
+    contactInfo: { guest: 'Tanpa akun, Alun tidak menyimpan alamat email atau nomor teleponmu.' },
+    identifiers: {
+      guest: 'Tanpa akun, kamu tidak punya ID akun atau data masuk.',
+      manage: 'Kelola cara masuk',
+    },
+    editFavourites: 'Ubah favorit',
+  },
+});

@@ -109,13 +109,14 @@ test('refresh replaces a fresh cache, even with full storage, and a refusal keep
   await expect(getHourRows(page)).toHaveCount(24);
 });
 
-test('one request loads 50 favourites at launch and replaces their corrupt records', async ({
+test('one request loads 50 favourites at launch and replaces a corrupt record', async ({
   app,
   page,
 }) => {
   const spotIds = BUNDLED_SPOTS.slice(0, 50).map(({ id }) => id);
   await app.launchApp();
   await app.signIn(await createTestAccount({ plan: 'pro' }));
+  // Nothing is downloaded before the second launch.
   await app.setDeviceFaults({ isAirplaneMode: true });
   await app.addFavourites(...spotIds);
   await app.setBackendFault('stalled');

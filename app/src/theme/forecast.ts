@@ -28,6 +28,7 @@ export const forecastColors = {
 export const forecastSizes = {
   headerGradientHeight: 280,
   dayTabWidth: 76,
+  minTableWidth: 320,
   dot: 8,
   compass: 108,
   tideChartHeight: 136,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ForecastStatus } from '@/hooks/forecast/useForecasts';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNotices } from '@/hooks/useRuntime';
 import { space } from '@/theme';
 import { IconButton } from '../IconButton';
@@ -14,10 +15,12 @@ type Props = { spot: Spot; fetchedAt: number; status: ForecastStatus; actions?: 
 /** The forecast's age and time zone, with a refresh button for those who cannot pull. */
 export function RefreshBar({ spot, fetchedAt, status, actions }: Props): ReactElement {
   const { t } = useTranslation('forecast');
+  const isOnline = useIsOnline();
   const { showMessage } = useNotices();
   // fetchedAt changes only when the server has recomputed, so a refresh needs its own confirmation.
-  const handleRefresh = async (): Promise<void> =>
-    showMessage(t((await status.refreshForecasts()) ? 'refresh.succeeded' : 'refresh.failed'));
+  const handleRefresh = async (): Promise<void> => {
+    if (await status.refreshForecasts()) showMessage(t('refresh.succeeded'));
+  };
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
@@ -31,7 +34,7 @@ export function RefreshBar({ spot, fetchedAt, status, actions }: Props): ReactEl
       <IconButton
         icon="refresh"
         label={t('refresh.label')}
-        isDisabled={status.isRefreshing}
+        isDisabled={status.isRefreshing || !isOnline}
         onPress={handleRefresh}
       />
       {actions}

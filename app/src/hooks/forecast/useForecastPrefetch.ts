@@ -1,9 +1,7 @@
-import { useFavourites } from '../useFavourites';
+import { useActiveFavouriteSpots } from '../useFavourites';
 import { useForecastQuery } from './useForecastQuery';
 
 /** Keeps the active favourites' forecasts on the phone, whichever screen is open. */
 export function useForecastPrefetch(): void {
-  useForecastQuery(
-    useFavourites().flatMap(({ spot, isLocked }) => (spot?.active && !isLocked ? spot.id : [])),
-  );
+  useForecastQuery(useActiveFavouriteSpots().map(({ id }) => id));
 }

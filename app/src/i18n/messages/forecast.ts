@@ -46,7 +46,6 @@ export const forecast = defineMessages({
       label: 'Refresh forecast',
       pending: 'Updating…',
       succeeded: 'You have the latest forecast.',
-      failed: 'Couldn’t update the forecast.',
     },
     offline: 'You’re offline. This is the forecast saved on your phone.',
     missing: {
@@ -153,7 +152,6 @@ export const forecast = defineMessages({
       label: 'Perbarui prakiraan',
       pending: 'Memperbarui…',
       succeeded: 'Ini sudah prakiraan terbaru.',
-      failed: 'Prakiraan tidak bisa diperbarui.',
     },
     offline: 'Kamu sedang offline. Ini prakiraan yang tersimpan di ponselmu.',
     missing: {

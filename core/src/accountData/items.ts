@@ -16,7 +16,7 @@ export type StorageLocation = (typeof STORAGE_LOCATIONS)[number];
 /** Long enough for the account's other phones to learn of the deletion and erase their copies. */
 export const DELETION_MARKER_DAY_COUNT = 30;
 
-export type DataPurpose = 'appFunctionality' | 'accountManagement' | 'security';
+type DataPurpose = 'appFunctionality' | 'accountManagement' | 'security';
 
 type Retention =
   | 'deletionMarkerTtl'

@@ -134,6 +134,16 @@ it.each([
   expect((await readServerText(context)) + readPhoneText(phone)).not.toContain(userId);
 });
 
+it('deletes the account from a phone whose storage is full', async () => {
+  const { context, phone, userId } = await createSyncedPhone();
+  const { entries, multiSet } = phone.store;
+  const maxEntryCount = entries.size;
+  phone.store.multiSet = (pairs) =>
+    entries.size < maxEntryCount ? multiSet(pairs) : Promise.reject(new Error('ENOSPC'));
+  await createDeletion(phone).deleteActiveAccount();
+  expect((await readServerText(context)) + readPhoneText(phone)).not.toContain(userId);
+});
+
 it('keeps everything when the request never reached the server', async () => {
   const { phone, readServerSessions, transport } = await createSyncedPhone();
   phone.transport = () => Promise.reject(UNREACHABLE);

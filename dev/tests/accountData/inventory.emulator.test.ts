@@ -8,7 +8,7 @@ import { AccountDeletion } from '@/sync/accountData/accountDeletion';
 import { createContext } from '@/sync/watch/createContext';
 import { logSession, openTransferLog } from '@/sync/watch/transferLog';
 import { createSyntheticRecording } from '../../samples/syntheticRecording';
-import { CHANGED_EMAIL, createFullyUsedAccount } from './accountFixture';
+import { CHANGED_EMAIL, createAccountFixture, createFullyUsedAccount } from './accountFixture';
 import {
   findInventoryGaps,
   parsePhoneEntries,
@@ -67,8 +67,9 @@ async function createWatchRecords({ phone, userId }) {
 
 it('classifies every field that the server, phone, watch and health store hold after every feature is used', async () => {
   const fixture = await createFullyUsedAccount();
-  const { context, phone, userId } = fixture;
+  const { context, phone, server, userId } = fixture;
   await fillPhoneQueues(fixture);
+  await (await createAccountFixture({ server })).callOperation('deleteAccount');
   const serverRecords = await readServerRecords(context);
   const records = [
     ...serverRecords.filter(({ path }) => !PUBLIC_COLLECTIONS.test(path)),

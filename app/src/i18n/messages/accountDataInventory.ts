@@ -18,7 +18,7 @@ export const accountDataInventory = defineMessages({
       location: {
         title: 'Location',
         purpose:
-          'GPS tracks draw your waves on the map. Your phone’s own position only finds the nearest spots, and is never sent.',
+          'GPS tracks draw your waves on the map. Your phone’s own position only finds the nearest spots, and is never sent. Mapbox, which draws the maps, sees which area you view.',
         contents: 'GPS tracks and the spots you surfed',
       },
       contactInfo: {
@@ -80,7 +80,7 @@ export const accountDataInventory = defineMessages({
       location: {
         title: 'Lokasi',
         purpose:
-          'Jejak GPS menggambar ombakmu di peta. Posisi ponselmu hanya dipakai untuk mencari spot terdekat, dan tidak pernah dikirim.',
+          'Jejak GPS menggambar ombakmu di peta. Posisi ponselmu hanya dipakai untuk mencari spot terdekat, dan tidak pernah dikirim. Mapbox, penyedia peta, mengetahui area yang kamu lihat.',
         contents: 'Jejak GPS dan spot tempatmu berselancar',
       },
       contactInfo: {

@@ -18,7 +18,7 @@ export const legalPrivacy = defineMessages({
       },
       processors: {
         title: 'Who else handles data',
-        text: 'Google’s Firebase hosts our servers and database in Jakarta, and runs sign-in from the United States. Data is encrypted on its way to us and where we store it.\nMapbox draws the maps. It receives your IP address, the area on screen and an anonymous ID that counts map users. Its location telemetry is turned off.\nOur email and text message providers receive your address or number to deliver codes and notices. Apple or Google takes your payments under its own policy. We give data to authorities only when the law requires it.',
+        text: 'Google’s Firebase hosts our servers and database in Jakarta, and runs sign-in from the United States. Data is encrypted on its way to us and where we store it.\nMapbox draws the maps. It receives your IP address, an anonymous ID that counts map users, and which area you view. That includes where you surfed when you open a session’s map, and your surroundings when you show the spots near you. It never receives your tracks, and its location telemetry is turned off.\nOur email and text message providers receive your address or number to deliver codes and notices. Apple or Google takes your payments under its own policy. We give data to authorities only when the law requires it.',
       },
       rights: {
         title: 'Your choices and rights',
@@ -26,7 +26,7 @@ export const legalPrivacy = defineMessages({
       },
       deletion: {
         title: 'Deleting your account',
-        text: 'Deleting your account in Your Data removes it from our servers and from your phone. Your other phones erase their copies if they connect within {{markerDayCount}} days. Until they expire, we keep only the deletion marker, sign-in protection records and server logs listed below.\nWorkouts in your health app and files you exported stay with you. A subscription must be cancelled in your app store.',
+        text: 'Deleting your account in Your Data removes it from our servers and from your phone. A phone that you’re signed out of asks us whether the account was deleted, so your other phones erase their copies if they connect within {{markerDayCount}} days. Until they expire, we keep only the deletion marker, sign-in protection records and server logs listed below.\nWorkouts in your health app and files you exported stay with you. A subscription must be cancelled in your app store.',
       },
       changes: {
         title: 'Children and changes',
@@ -55,7 +55,7 @@ export const legalPrivacy = defineMessages({
       },
       processors: {
         title: 'Pihak lain yang memproses data',
-        text: 'Firebase dari Google menjalankan server dan basis data kami di Jakarta, serta layanan masuk dari Amerika Serikat. Data dienkripsi saat dikirim kepada kami dan saat kami simpan.\nMapbox menampilkan peta. Mapbox menerima alamat IP-mu, area yang tampil di layar, dan ID anonim untuk menghitung pengguna peta. Telemetri lokasinya dinonaktifkan.\nPenyedia email dan SMS kami menerima alamat atau nomormu untuk mengirim kode dan pemberitahuan. Apple atau Google memproses pembayaranmu menurut kebijakannya sendiri. Kami hanya menyerahkan data kepada pihak berwenang jika diwajibkan hukum.',
+        text: 'Firebase dari Google menjalankan server dan basis data kami di Jakarta, serta layanan masuk dari Amerika Serikat. Data dienkripsi saat dikirim kepada kami dan saat kami simpan.\nMapbox menampilkan peta. Mapbox menerima alamat IP-mu, ID anonim untuk menghitung pengguna peta, dan area yang kamu lihat. Ini mencakup tempatmu berselancar saat kamu membuka peta sesi, dan sekitarmu saat kamu menampilkan spot terdekat. Mapbox tidak pernah menerima jejakmu, dan telemetri lokasinya dinonaktifkan.\nPenyedia email dan SMS kami menerima alamat atau nomormu untuk mengirim kode dan pemberitahuan. Apple atau Google memproses pembayaranmu menurut kebijakannya sendiri. Kami hanya menyerahkan data kepada pihak berwenang jika diwajibkan hukum.',
       },
       rights: {
         title: 'Pilihan dan hakmu',
@@ -63,7 +63,7 @@ export const legalPrivacy = defineMessages({
       },
       deletion: {
         title: 'Menghapus akun',
-        text: 'Menghapus akun di Data Kamu akan menghapusnya dari server kami dan dari ponselmu. Ponselmu yang lain menghapus salinannya jika terhubung dalam {{markerDayCount}} hari. Kami hanya menyimpan penanda penghapusan, catatan perlindungan masuk, dan log server di bawah ini sampai kedaluwarsa.\nOlahraga di aplikasi kesehatan dan file yang kamu ekspor tetap ada padamu. Langganan harus dibatalkan di toko aplikasimu.',
+        text: 'Menghapus akun di Data Kamu akan menghapusnya dari server kami dan dari ponselmu. Setelah kamu keluar, ponsel menanyakan kepada kami apakah akun itu sudah dihapus, sehingga ponselmu yang lain menghapus salinannya jika terhubung dalam {{markerDayCount}} hari. Kami hanya menyimpan penanda penghapusan, catatan perlindungan masuk, dan log server di bawah ini sampai kedaluwarsa.\nOlahraga di aplikasi kesehatan dan file yang kamu ekspor tetap ada padamu. Langganan harus dibatalkan di toko aplikasimu.',
       },
       changes: {
         title: 'Anak dan perubahan',

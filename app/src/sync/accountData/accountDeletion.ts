@@ -39,9 +39,10 @@ export class AccountDeletion {
       throw new ApiError('unauthenticated', 'signInRequired', 'the guest is active');
     await this.mutex.runExclusive(async () => {
       const wasRequested = storage.records.hasRecord(REQUEST_RECORD_NAME);
-      await storage.records.writeRecord(REQUEST_RECORD_NAME, {
-        requestedAt: storage.clock.getTime(),
-      });
+      // Full storage must not block a deletion. Without the record, it resumes after the sign-out.
+      await storage.records
+        .writeRecord(REQUEST_RECORD_NAME, { requestedAt: storage.clock.getTime() })
+        .catch(() => undefined);
       try {
         await api.callOperation(deleteAccountContract, {}, TRANSFER_TIMEOUT_MS);
       } catch (error) {

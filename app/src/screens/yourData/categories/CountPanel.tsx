@@ -32,6 +32,7 @@ export function CountPanel<Name extends CountName>({ query, names }: Props<Name>
         {names.map((name) => (
           <Readout
             key={name}
+            size="small"
             testID={`data-${name}`}
             caption={getCaption(name)}
             value={formatNumber(query.data?.[name])}

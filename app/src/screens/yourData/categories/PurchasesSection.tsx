@@ -29,7 +29,8 @@ export function PurchasesSection(): ReactElement {
   const { plan } = usePlan();
   const planSummary = usePlanSummary();
   const { purchases, pendingReceipts } = useBillingRecord();
-  const formatDay = (time: number): string => formatDate(time, getDeviceTimeZone(time), 'date');
+  const formatDay = (time: number): string =>
+    formatDate(time, getDeviceTimeZone(time), 'date').replace(/ /g, '\u00A0');
   return (
     <>
       <ListGroup>

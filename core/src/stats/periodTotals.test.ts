@@ -33,7 +33,7 @@ describe('getStatsPeriod', () => {
   it.each([
     [BALI, 2027],
     ['Asia/Jakarta', 2026],
-    ['America/Los_Angeles', 2026],
+    ['UTC-08:00', 2026],
   ])('uses the local year in %s', (timeZone, year) => {
     expect(getPeriodAt('year', '2026-12-31T16:30Z', timeZone).year).toBe(year);
   });

@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { MINUTE_MS } from '../common';
+import { getWallClockDate } from '../spots';
 
 const YEAR_MONTH_COUNT = 12;
 /** The dry season is April to October; the wet season is November to March. */
@@ -20,7 +19,7 @@ export interface StatsPeriod {
 
 /** The number of months from January 1970 to the local date of `time` in `timeZone`. */
 export function getEpochMonth(time: number, timeZone: string): number {
-  const localDate = new Date(time + tzOffset(timeZone, new Date(time)) * MINUTE_MS);
+  const localDate = getWallClockDate(time, timeZone);
   return (localDate.getUTCFullYear() - 1970) * YEAR_MONTH_COUNT + localDate.getUTCMonth();
 }
 

@@ -58,7 +58,7 @@ export function useFileImport(onImported: (sessionId: string) => void): FileImpo
     const { sessionId } = await saveSession(storage, recording, {
       source: 'import',
       spots: device.catalogue.getState().spots,
-      deviceTimeZone: getDeviceTimeZone(),
+      deviceTimeZone: getDeviceTimeZone(recording.startedAt),
     });
     onImported(sessionId);
     return null;

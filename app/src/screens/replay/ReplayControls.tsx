@@ -36,6 +36,7 @@ export function ReplayControls({ ride, onPositionChange, ...buttonProps }: Props
         {readouts.map(({ name, value, unit }) => (
           <Readout
             key={name}
+            isTabular
             caption={t(`replay.${name}`)}
             value={value}
             unit={unit}

@@ -7,7 +7,7 @@ import { HistoryBanner } from '@/components/sessions/HistoryBanner';
 import { UnreadableBanner } from '@/components/sessions/UnreadableBanner';
 import { Spinner } from '@/components/Spinner';
 import { useMonthlyTotals } from '@/hooks/stats/useMonthlyTotals';
-import { useNow } from '@/hooks/useClock';
+import { useClock } from '@/hooks/useClock';
 import { getDeviceTimeZone } from '@/i18n/deviceLocale';
 import { PeriodReport } from './PeriodReport';
 import { PeriodStepper } from './PeriodStepper';
@@ -17,7 +17,7 @@ const PERIOD_UNITS: readonly PeriodUnit[] = ['season', 'year'];
 export function PeriodStats(): ReactElement {
   const { t } = useTranslation('stats');
   const { data: monthlyTotals, isPending, error, refetch } = useMonthlyTotals();
-  const currentMonth = getEpochMonth(useNow(), getDeviceTimeZone());
+  const currentMonth = useClock((now) => getEpochMonth(now, getDeviceTimeZone(now)));
   const [unit, setUnit] = useState<PeriodUnit>('season');
   const [selectedMonth, setSelectedMonth] = useState<number | null>(null);
   const period = getStatsPeriod(unit, selectedMonth ?? currentMonth);

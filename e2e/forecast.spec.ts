@@ -5,7 +5,6 @@ import {
   getHourRows,
   openStubbedScreen,
   selectImperialUnits,
-  setPhoneTime,
 } from './support/forecastSupport';
 
 /** Rises 0.3 m per hour from 0.2 m at 03:00 to 2.0 m at 09:00, and repeats every 12 hours. */
@@ -49,7 +48,7 @@ test('acceptance check 3: day 8 is locked for a free user, and Pro has rows up t
 
   await test.step('the cached days beyond 7 are locked again when the plan expires offline', async () => {
     await app.setDeviceFaults({ isAirplaneMode: true });
-    await setPhoneTime(page, planExpiresAt);
+    await page.clock.setSystemTime(planExpiresAt);
     await expect(getDayTabs(page)).toHaveCount(8);
     await expect(app.getText('Days 8–16 are part of Pro')).toBeVisible();
   });

@@ -7,7 +7,6 @@ import {
   openStubbedScreen,
   STUB_NOW,
   stubForecasts,
-  setPhoneTime,
 } from './support/forecastSupport';
 
 function waitUntilCached(page, expectedCount) {
@@ -59,7 +58,7 @@ test('the cache serves a stalled and an unreachable backend until it expires', a
   await waitUntilCached(page, 1);
 
   await app.setBackendFault('stalled');
-  await setPhoneTime(page, STUB_NOW + 4 * HOUR_MS);
+  await page.clock.setSystemTime(STUB_NOW + 4 * HOUR_MS);
   const stalledRequest = page.waitForRequest(isForecastRequest);
   await restartOnForecast(app);
   await stalledRequest;
@@ -68,7 +67,7 @@ test('the cache serves a stalled and an unreachable backend until it expires', a
   await expect(page.getByRole('alert')).toHaveCount(0);
 
   await app.setBackendFault('unreachable');
-  await setPhoneTime(page, STUB_NOW + 3 * DAY_MS);
+  await page.clock.setSystemTime(STUB_NOW + 3 * DAY_MS);
   await restartOnForecast(app);
   await expect(getDayTabs(page)).toHaveText([
     /^Today4\.0/,
@@ -81,7 +80,7 @@ test('the cache serves a stalled and an unreachable backend until it expires', a
   await expect(app.getText('Updated 15 Jul, 09:00')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Couldn’t reach Alun');
 
-  await setPhoneTime(page, STUB_NOW + 7 * DAY_MS);
+  await page.clock.setSystemTime(STUB_NOW + 7 * DAY_MS);
   await expect(app.getText('No forecast offline')).toBeVisible();
   await expect(getHourRows(page)).toHaveCount(0);
 });

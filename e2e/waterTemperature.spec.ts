@@ -5,7 +5,6 @@ import {
   selectImperialUnits,
   STUB_NOW,
   stubForecasts,
-  setPhoneTime,
 } from './support/forecastSupport';
 
 const MEAN_C = [29, 29, 30, 29, 28, 27, 26, 25, 26, 27, 28, 29];
@@ -58,7 +57,7 @@ test('distinguishes a measurement, a corrected estimate and a missing value', as
   await expect(app.getText('Little change through Mon 21 Jul')).toBeVisible();
   await expect(app.getText('upwelling')).toHaveCount(0);
 
-  await setPhoneTime(page, STUB_NOW + 2 * DAY_MS);
+  await page.clock.setSystemTime(STUB_NOW + 2 * DAY_MS);
   await expect(app.getText('corrected by a reading taken nearby on 15 Jul, 08:20')).toBeVisible();
 
   await stubForecasts(page, {

@@ -3,19 +3,6 @@ import { createPackedForecast } from '../../dev/tests/forecastCache/forecastFixt
 /** Tuesday 10:20 in Bali, which is Monday 19:20 in Los Angeles. */
 export const STUB_NOW = Date.parse('2025-07-15T10:20+08:00');
 
-/**
- * Offsets Date.now, across restarts too. `page.clock` replaces Date with a function that cannot be
- * subclassed, so the formatter's TZDate would ignore its time zone.
- */
-export async function setPhoneTime(page, time) {
-  const applyOffset = (offsetMs) => {
-    Date.now = () => new Date().getTime() + offsetMs;
-  };
-  const offsetMs = time - Date.now();
-  await page.addInitScript(applyOffset, offsetMs);
-  await page.evaluate(applyOffset, offsetMs);
-}
-
 export function isForecastRequest(request) {
   return request.postData()?.includes('"getSpotForecasts"') ?? false;
 }
@@ -42,7 +29,7 @@ export async function stubForecasts(page, options = {}) {
 
 /** Launches the app at STUB_NOW and opens a spot's screen on a stubbed forecast. */
 export async function openStubbedScreen(app, screenName, { spotId = 'uluwatu', ...options } = {}) {
-  await setPhoneTime(app.page, STUB_NOW);
+  await app.page.clock.setSystemTime(STUB_NOW);
   await stubForecasts(app.page, options);
   await app.launchApp();
   await app.openScreen(screenName, { spotId });

@@ -114,6 +114,8 @@ export class AppDriver {
   }
 
   async expectAccessible() {
+    // A dialog gets its role only after it has faded in.
+    await expect(this.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
       .options({ resultTypes: ['violations'] })

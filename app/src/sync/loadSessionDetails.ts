@@ -30,7 +30,8 @@ export async function loadSessionDetails(
       ...response.details,
       ...(record.session.createdAt < cutoff && eraseTracks(response.details)),
     };
-    await sessions.writeRelated('sessionDetails', [sessionId], details);
+    // The account holds the details, so with full storage they are only downloaded again.
+    await sessions.writeRelated('sessionDetails', [sessionId], details).catch(() => undefined);
     return details;
   });
 }

@@ -25,6 +25,41 @@ const PLATFORM_IMPORTS = {
   message: 'core must not import React, Firebase or Node modules.',
 };
 
+// The DOM, Node and ES2022 types declare these, but neither Hermes nor the polyfills of React Native
+// and Expo define them. The `lib` option of the tsconfig files excludes everything after ES2022.
+const UNSUPPORTED_API_MESSAGE = 'It does not exist on iOS and Android.';
+const UNSUPPORTED_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'Worker',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'sessionStorage',
+].map((name) => ({ name, message: UNSUPPORTED_API_MESSAGE }));
+const UNSUPPORTED_SYNTAX = [
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+    message: 'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name="throwIfAborted"], MemberExpression[property.name="reason"]:matches([object.name=/signal$/i], [object.property.name=/signal$/i])',
+    message: 'The AbortSignal of React Native has no throwIfAborted and no reason.',
+  },
+  {
+    selector:
+      'NewExpression[callee.name="TextDecoder"][arguments.length>0][arguments.0.value!="utf-8"]',
+    message: 'The TextDecoder of Expo decodes only "utf-8".',
+  },
+];
+
 function forbidLayers(...layers) {
   return {
     regex: `^(@/|(\\.\\./)+)(${layers.join('|')})(/|$)`,
@@ -71,6 +106,14 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['app/{App.tsx,index.ts}', 'app/src/**', 'core/src/**', 'dev/device/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', { globals: UNSUPPORTED_GLOBALS, checkGlobalObject: true }],
+      'no-restricted-syntax': ['error', ...UNSUPPORTED_SYNTAX],
     },
   },
   restrictImports(['app/**'], [SERVER_IMPORTS]),

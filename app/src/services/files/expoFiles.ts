@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileService } from './fileService';
 
@@ -23,7 +23,15 @@ export const expoFiles: FileService = {
     const file = new File(Paths.cache, OUTGOING_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     return {
-      appendBytes: (bytes) => file.write(bytes, { append: true }),
+      appendBytes(bytes) {
+        // When storage is full, `file.write` with `append` raises an uncatchable exception on iOS.
+        const handle = file.open(FileMode.Append);
+        try {
+          handle.writeBytes(bytes);
+        } finally {
+          handle.close();
+        }
+      },
       // The file stays: on Android the receiving app may read it after the sheet has closed.
       shareFile: () => shareAsync(file.uri, { mimeType }),
       discardFile: () => file.delete(),

@@ -52,6 +52,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.health.WRITE_EXERCISE'],
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -60,7 +61,11 @@ const config: ExpoConfig = {
   plugins: [
     '@bacons/apple-targets',
     '@rnmapbox/maps',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(USAGE_DESCRIPTIONS) }],
     [
       'expo-location',
@@ -68,7 +73,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: usage.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: usage.NSMotionUsageDescription,
       },
     ],
     [

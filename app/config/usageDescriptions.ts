@@ -6,6 +6,8 @@ export const USAGE_DESCRIPTIONS = {
     NSHealthUpdateUsageDescription: 'Alun saves each session to Health as a surfing workout.',
     NSLocationWhenInUseUsageDescription:
       'Alun shows the surf spots nearest to you. Your position stays on this phone.',
+    NSMotionUsageDescription:
+      'Alun uses your watch’s sensors to count paddle strokes and measure the water temperature. It reads no motion data from this phone.',
   },
   id: {
     NSHealthShareUsageDescription:
@@ -14,5 +16,7 @@ export const USAGE_DESCRIPTIONS = {
       'Alun menyimpan setiap sesi ke Kesehatan sebagai olahraga selancar.',
     NSLocationWhenInUseUsageDescription:
       'Alun menampilkan spot selancar terdekat. Posisimu tetap di ponsel ini.',
+    NSMotionUsageDescription:
+      'Alun memakai sensor jam tanganmu untuk menghitung kayuhan dan mengukur suhu air. Data gerak ponsel ini tidak dibaca.',
   },
 };

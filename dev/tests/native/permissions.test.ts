@@ -25,13 +25,34 @@ it('declares only the Android permissions that the app uses', () => {
   ).toEqual(['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE', 'health.WRITE_EXERCISE']);
 });
 
-it('declares only the iOS usage texts and entitlements that the app uses', () => {
+it('blocks the Android permissions that only library manifests declare', () => {
+  expect(
+    listMatches(
+      'android/app/src/main/AndroidManifest.xml',
+      /<uses-permission android:name="android\.permission\.(\w+)"[^>]* tools:node="remove"/g,
+    ),
+  ).toEqual([
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_WIFI_STATE',
+    'READ_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(readProjectFile('ios/Alun/Info.plist')).toContain('UIApplicationSceneManifest');
+  expect(readProjectFile('ios/Alun/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
+it('declares only the iOS usage texts and entitlements that the build requires', () => {
   expect(
     listMatches('ios/Alun/Info.plist', /<key>(\w+UsageDescription|UIBackgroundModes)</g),
   ).toEqual([
     'NSHealthShareUsageDescription',
     'NSHealthUpdateUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
   expect(listMatches('ios/Alun/Alun.entitlements', /<key>([^<]+)</g)).toEqual([
     'com.apple.developer.associated-domains',

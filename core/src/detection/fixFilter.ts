@@ -93,7 +93,7 @@ export function computeMeanSpeedKmh({ intervalS, stepM, speedKmh }: Fix): number
   return intervalS < SPEED_WINDOW_S ? speedKmh : computeSpeedKmh(stepM, intervalS);
 }
 
-function convertToKmh(speedMps: number): number {
+export function convertToKmh(speedMps: number): number {
   return roundTo(Math.min(speedMps * KMH_PER_MPS, MAX_STORED_SPEED_KMH), 1);
 }
 

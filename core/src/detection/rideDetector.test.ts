@@ -28,6 +28,12 @@ describe.each(Object.entries(SCENARIO_GROUPS))('%s', (_, scenarios) => {
 });
 
 describe('RideDetector', () => {
+  it('reports at least the mean speed as top speed when noisy steps alternate', () => {
+    const unevenLegs = Array.from({ length: 12 }, (_, index): Leg => [1, index % 2 ? 10 : 30]);
+    const [ride] = detectRides(buildTrack([[60, 0], ...unevenLegs, [20, 0]], { noiseM: 0.3 }));
+    expect(ride.topSpeedKmh).toBeCloseTo((ride.distanceM / ride.durationS) * 3.6, 1);
+  });
+
   it.each([
     [100, 10],
     [400, 10],

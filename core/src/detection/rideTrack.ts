@@ -1,6 +1,6 @@
 import { clampValue, computeCumulativeDistancesM, roundTo } from '../common';
 import type { Ride } from '../sessions';
-import { computeElapsedS, computeSpeedKmh, type Fix } from './fixFilter';
+import { computeElapsedS, computeSpeedKmh, convertToKmh, type Fix } from './fixFilter';
 import { MAX_RIDE_POINT_COUNT, MAX_WAVE_SPEED_KMH, TOP_SPEED_HOLD_S } from './parameters';
 import { computeDisplacementM } from './vector';
 
@@ -23,18 +23,23 @@ export function buildTransportTrack(fixes: readonly Fix[]): RideTrack {
   return buildTrack(downsampled, computeHeldSpeedKmh(fixes.slice(1)));
 }
 
-function buildTrack(fixes: readonly Fix[], topSpeedKmh: number): RideTrack {
+function buildTrack(fixes: readonly Fix[], trustedSpeedKmh: number): RideTrack {
   const startS = fixes[0]?.timeS ?? 0;
+  const durationS = roundTo((fixes.at(-1)?.timeS ?? 0) - startS, 3);
+  const distanceM = computeCumulativeDistancesM(fixes).at(-1) ?? 0;
+  // Uneven steps can hold less than the ride's mean speed, which the surfer must have reached.
+  const meanSpeedKmh = durationS > 0 ? convertToKmh(distanceM / durationS) : 0;
+  const maxSpeedKmh = Math.max(trustedSpeedKmh, meanSpeedKmh);
   const points = fixes.map(({ timeS, lat, lon, speedKmh }) => ({
     t: roundTo(timeS - startS, 3),
     lat,
     lon,
-    speedKmh: Math.min(speedKmh, topSpeedKmh),
+    speedKmh: Math.min(speedKmh, maxSpeedKmh),
   }));
   return {
     startS,
-    durationS: points.at(-1)?.t ?? 0,
-    distanceM: computeCumulativeDistancesM(points).at(-1) ?? 0,
+    durationS,
+    distanceM,
     topSpeedKmh: Math.max(...points.map((point) => point.speedKmh)),
     points,
   };

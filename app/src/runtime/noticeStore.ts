@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type Notice = { kind: 'message'; text: string } | { kind: 'error'; error: unknown };
+type Notice = { kind: 'message'; text: string } | { kind: 'error'; error: unknown };
 
 /** The transient notice shown over the current screen. */
 export interface NoticeStore {

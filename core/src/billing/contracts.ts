@@ -3,7 +3,7 @@ import { entitlementSchema } from '../account';
 import { defineContract } from '../api';
 import { timestampSchema } from '../common';
 
-export const PLAN_IDS = ['weekly', 'monthly', 'yearly'] as const;
+const PLAN_IDS = ['weekly', 'monthly', 'yearly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
 const MAX_RECEIPT_LENGTH = 100_000;

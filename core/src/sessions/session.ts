@@ -13,20 +13,17 @@ import {
 import { packedDetailsSchema } from './packedDetails';
 import { rideCorrectionSchema, sessionTotalsSchema } from './totals';
 
-export const SYNC_STATES = ['watchOnly', 'onPhone', 'uploaded', 'failed'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
+export type SyncState = 'watchOnly' | 'onPhone' | 'uploaded' | 'failed';
 
-export const SESSION_SOURCES = ['watch', 'import'] as const;
+const SESSION_SOURCES = ['watch', 'import'] as const;
 export type SessionSource = (typeof SESSION_SOURCES)[number];
 
-export const starRatingSchema = z.int().min(1).max(5);
+const starRatingSchema = z.int().min(1).max(5);
 
-export const noteSchema = z
-  .string()
-  .refine((note) => countNoteCharacters(note) <= MAX_NOTE_LENGTH, {
-    error: ({ input }) =>
-      `note length ${countNoteCharacters(String(input))} exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`,
-  });
+const noteSchema = z.string().refine((note) => countNoteCharacters(note) <= MAX_NOTE_LENGTH, {
+  error: ({ input }) =>
+    `note length ${countNoteCharacters(String(input))} exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`,
+});
 
 const recordedFields = {
   id: idSchema,

@@ -36,7 +36,7 @@ export function computeDistancePerStrokeM(strokes: readonly PaddleStroke[]): num
   return sumValues(strokes.map(({ distanceM }) => distanceM)) / strokes.length;
 }
 
-export const WAVE_HIGHLIGHTS = ['longest', 'fastest'] as const;
+const WAVE_HIGHLIGHTS = ['longest', 'fastest'] as const;
 export type WaveHighlight = (typeof WAVE_HIGHLIGHTS)[number];
 
 export type NumberedWave = RidePartition['waves'][number] & {

@@ -18,7 +18,7 @@ export interface RequestOrigin {
   clientAddress: string;
 }
 
-export interface OperationRequest<C extends Contract> extends RequestOrigin {
+interface OperationRequest<C extends Contract> extends RequestOrigin {
   input: z.output<C['request']>;
   caller: C['access'] extends 'user' | 'recentUser' ? Caller : Caller | null;
 }

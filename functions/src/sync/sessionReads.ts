@@ -24,7 +24,7 @@ import {
   type SyncStateDocument,
 } from './documents';
 
-export const DOWNLOAD_PAGE_SIZE = 250;
+const DOWNLOAD_PAGE_SIZE = 250;
 
 function queryNewestSessions({ sessions }: SyncReferences): Query {
   return sessions.orderBy('startedAt', 'desc').limit(PLAN_LIMITS.free.sessionCount);

@@ -114,7 +114,7 @@ export class AppDriver {
   }
 
   async expectAccessible() {
-    // A dialog gets its role only after it has faded in.
+    // A dialog gets its role only after it has opened.
     await expect(this.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()

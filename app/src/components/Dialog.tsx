@@ -37,7 +37,8 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present or dismiss a modal while another transition runs.
+      animationType="none"
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -74,7 +74,8 @@ export function ScrubArea({
         accessible
         collapsable={false}
         tabIndex={0}
-        role="slider"
+        // iOS gives the adjustable trait to this role only, not to role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -25,6 +25,8 @@ import {
 } from './coastlineStyle';
 import { MapLibreAnnotation } from './MapLibreAnnotation';
 
+/** Leaves room for the attribution on a 320-point phone. */
+const MAX_SCALE_WIDTH = 60;
 const CONTAINER_STYLE = {
   position: 'absolute',
   inset: 0,
@@ -133,7 +135,7 @@ export function MapLibreCanvas({
 
   useEffect(() => {
     if (map === null || !showsScale) return undefined;
-    const control = new ScaleControl({ unit: scaleUnits });
+    const control = new ScaleControl({ unit: scaleUnits, maxWidth: MAX_SCALE_WIDTH });
     map.addControl(control, 'bottom-left');
     return () => {
       if (map.hasControl(control)) map.removeControl(control);

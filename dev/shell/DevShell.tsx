@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { useLaunch } from '@/hooks/useLaunch';
+import { navigationRef } from '@/navigation/navigationRef';
 import type { AppServices } from '@/services/appServices';
 import { colors, radii, sizes, space } from '@/theme';
 import { BillingPanel } from '../billing';
@@ -13,9 +14,23 @@ type Props = { services: AppServices; children: ReactNode };
 
 const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 844;
+const PHONE_MAX_HEIGHT = '96%';
 const PHONE_RADIUS = 36;
 const PANEL_WIDTH = 320;
 const TOGGLE_WIDTH = 18;
+
+/** react-native-web appends each Modal to the body; this rule confines it to the phone's frame. */
+function createModalRule(panelCount: number): string {
+  return `body > div:has([aria-modal]) {
+    position: fixed;
+    inset: 0 ${panelCount === 1 ? PANEL_WIDTH : 0}px 0 0;
+    width: ${PHONE_WIDTH}px;
+    height: min(${PHONE_HEIGHT}px, ${PHONE_MAX_HEIGHT});
+    margin: auto;
+    border-radius: ${PHONE_RADIUS}px;
+    contain: paint;
+  }`;
+}
 
 /** Frames the app as a phone, with the watch simulator and the dev controls beside it. */
 export function DevShell({ services, children }: Props): ReactElement {
@@ -24,8 +39,22 @@ export function DevShell({ services, children }: Props): ReactElement {
   const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const panelCount = Math.min(2, Math.max(0, Math.floor((width - PHONE_WIDTH) / PANEL_WIDTH)));
   const watchPanel = runtime && <WatchPanel runtime={runtime} />;
+
+  // The overlay covers the phone, so it closes when a control changes what the phone shows.
+  useEffect(() => {
+    if (runtime === null || !isOverlayOpen) return undefined;
+    const closeOverlay = (): void => setIsOverlayOpen(false);
+    const unsubscribers = [
+      navigationRef.addListener('state', closeOverlay),
+      runtime.activeAccount.subscribe(closeOverlay),
+      runtime.notices.current.subscribe((notice) => notice !== null && closeOverlay()),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [runtime, isOverlayOpen]);
+
   return (
     <View style={styles.window}>
+      {panelCount > 0 && <style>{createModalRule(panelCount)}</style>}
       {panelCount === 2 && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
           {watchPanel}
@@ -73,7 +102,7 @@ const styles = StyleSheet.create({
   phoneFrame: {
     width: PHONE_WIDTH,
     height: PHONE_HEIGHT,
-    maxHeight: '96%',
+    maxHeight: PHONE_MAX_HEIGHT,
     alignSelf: 'center',
     overflow: 'hidden',
     boxSizing: 'content-box',

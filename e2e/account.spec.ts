@@ -48,6 +48,7 @@ test('registers a passkey, signs in with it, and refuses it after removal', asyn
   expect(await readActiveUserId(app)).toBe(account.userId);
 
   await app.getButton(/^Remove the passkey/).click();
+  await app.expectAccessible();
   await app.getButton('Remove').click();
   await expect(app.page.getByRole('dialog')).toBeHidden();
   await signOutEverywhere(app);

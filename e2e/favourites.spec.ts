@@ -69,6 +69,7 @@ test('keeps favourites beyond the free limit locked, and syncs a reorder and a r
   await expectNames(app, 'favourite-row', ['Balian', 'Keramas', 'Uluwatu', 'Medewi', 'Bingin']);
   await app.getButton('Move Bingin up').click();
   await app.getButton('Remove Keramas').click();
+  await app.expectAccessible();
   await app.getButton('Remove').click();
   await expectNames(app, 'favourite-row', ['Balian', 'Uluwatu', 'Bingin', 'Medewi']);
   await app.syncAccount();

@@ -6,8 +6,13 @@ import {
   buildTcxFile,
   buildTwoWaveTrack,
 } from '../core/test-support/trackFiles';
-import { expect, test } from './support/fixtures';
-import { createDailyRecordings, FIRST_START_TIME, openSessionList } from './support/sessionScreens';
+import { createTestAccount, expect, sharedContext, test } from './support/fixtures';
+import {
+  createDailyRecordings,
+  FIRST_START_TIME,
+  getSessionRows,
+  openSessionList,
+} from './support/sessionScreens';
 
 const SURF_FILE = buildGpxFile(buildTwoWaveTrack(), FIRST_START_TIME);
 
@@ -119,4 +124,45 @@ test('asks before an import that has no waves or removes a session', async ({ ap
   await app.getButton('Import anyway').click();
   await expect(app.getText('No waves counted')).toBeVisible();
   expect((await readIds()).slice(1)).toEqual(initialIds.slice(0, 9));
+});
+
+test('a restart during an import and another during its upload leave exactly one session', async ({
+  app,
+  page,
+}) => {
+  const account = await createTestAccount({ plan: 'pro' });
+  await app.signIn(account);
+  await page.evaluate(() => {
+    const { keyValueStore } = window.alunDev.runtime.services;
+    const multiSet = keyValueStore.multiSet.bind(keyValueStore);
+    // The tracks are stored, and the write of the session's summary never starts.
+    keyValueStore.multiSet = async (entries) => {
+      await multiSet(entries);
+      if (!entries.some(([key]) => key.includes('sessionDetails'))) return;
+      document.body.dataset.isWriteStalled = 'true';
+      await new Promise(() => undefined);
+    };
+  });
+  await importFile(app, SURF_FILE);
+  await expect(page.locator('[data-is-write-stalled]')).toBeAttached();
+  await app.restartApp();
+  await openSessionList(app);
+  await expect(app.getText('Start a session on your watch.')).toBeVisible();
+
+  // The server stores the session, and the phone never receives the response.
+  await page.route('**/asia-southeast2/*', (route) =>
+    route.request().postDataJSON()?.data.operation === 'uploadSession'
+      ? route.fetch()
+      : route.fallback(),
+  );
+  const serverSessions = sharedContext.firestore.collection(`users/${account.userId}/sessions`);
+  await importFile(app, SURF_FILE);
+  await expect.poll(async () => (await serverSessions.get()).size).toBe(1);
+  await expect(app.getText('Backing up')).toBeVisible();
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.launchApp();
+  await openSessionList(app);
+  await expect(getSessionRows(app)).toHaveText([/Backed up/]);
+  expect((await serverSessions.get()).size).toBe(1);
 });

@@ -134,6 +134,7 @@ test('explains a refused location, and lists the nearest spots once it is allowe
   await app.openTab('Map');
   await app.getButton('Show spots near me').click();
   await expect(app.getText('Location is off')).toBeVisible();
+  await app.expectAccessible();
   await app.getButton('Open settings').click();
   await app.getButton('Show spots near me').click();
   await expect(app.getText('Nearest to you')).toBeVisible();

@@ -47,7 +47,9 @@ test('denied health access skips the workout and shows in Profile until it is tu
   await app.openTab('Profile');
   await expect(app.getText('Health access off')).toBeVisible();
   await app.expectAccessible();
-  await page.getByRole('switch', { name: 'Health' }).click();
+  // A press on the row's text toggles the switch too.
+  await app.getText('Health access off').click({ force: true });
+  await expect(page.getByRole('switch', { name: 'Health' })).toBeChecked();
   await expect(app.getText('Saving workouts to Apple Health')).toBeVisible();
   await app.saveSessions([{ id: 'granted', startedAt: Date.now() - 1e7 }]);
   await expect.poll(() => readWorkoutIds(page)).toEqual(['granted']);
@@ -90,6 +92,7 @@ test('signing out with an upload pending shows the next account nothing, and the
   await expect(app.getText('1 session waiting for backup')).toBeVisible();
   await expect(app.getText(/Couldn’t sync/)).toBeVisible();
   await app.getButton('Sign out').click();
+  await app.expectAccessible();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(app.getText('Free plan')).toBeVisible();
   await app.setBackendFault(null);

@@ -67,6 +67,7 @@ test('keeps the note on back, tab change, backgrounding and a failed save', asyn
   await app.openTab('Waves');
   await app.getButton('Back').click();
   await expect(page.getByRole('dialog')).toContainText('Remove 1 character to save it.');
+  await app.expectAccessible();
   await app.getButton('Keep editing').click();
   await expect(noteField).toHaveValue('🏄'.repeat(1001));
   await noteField.fill('🏄'.repeat(1000));

@@ -40,7 +40,7 @@ test('signs up with a password, resends the link and verifies the address', asyn
 
   await getField(app, 'Email').fill((await createTestAccount()).email);
   await getField(app, 'Choose a password').fill('long enough');
-  await app.getButton('Privacy Policy').click();
+  await app.getButton('Privacy policy').click();
   await app.getButton('Back').click();
   await app.getButton('Create account').click();
   await expect(app.getText('This email already has an account')).toBeVisible();

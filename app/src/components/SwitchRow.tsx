@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { colors } from '@/theme';
 import type { GlyphName } from './Glyph';
 import { ListRow } from './ListRow';
@@ -19,17 +19,26 @@ const SWITCH_COLORS = {
   activeThumbColor: colors.text,
 };
 
+/** The platform switch is under 44 points tall, so a press anywhere on the row toggles it. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: Props): ReactElement {
   return (
     <ListRow
       {...rowProps}
       accessory={
-        <Switch
-          {...SWITCH_COLORS}
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-        />
+        <>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onChange(!isOn)}
+            style={StyleSheet.absoluteFill}
+          />
+          <Switch
+            {...SWITCH_COLORS}
+            aria-label={rowProps.title}
+            value={isOn}
+            onValueChange={onChange}
+          />
+        </>
       }
     />
   );

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const billing = defineMessages({
   en: {
     title: 'Alun Pro',
-    headline: 'Plan further. Keep every wave.',
+    headline: 'Plan further.\nKeep every wave.',
     benefits: {
       forecast: '{{count}}-day forecast',
       favourites: 'Up to {{count}} favourites',
@@ -31,8 +31,6 @@ export const billing = defineMessages({
     manageHint: 'Change or cancel your plan in your store’s subscription settings.',
     done: 'Done',
     unavailable: 'Subscriptions aren’t available yet. Everything on the free plan keeps working.',
-    terms: 'Terms',
-    privacy: 'Privacy policy',
     summary: {
       trial: 'Free trial until {{date}}',
       renews: 'Renews on {{date}}',
@@ -51,7 +49,7 @@ export const billing = defineMessages({
   },
   id: {
     title: 'Alun Pro',
-    headline: 'Rencanakan lebih jauh. Simpan tiap ombak.',
+    headline: 'Rencanakan lebih jauh.\nSimpan tiap ombak.',
     benefits: {
       forecast: 'Prakiraan {{count}} hari',
       favourites: 'Hingga {{count}} favorit',
@@ -59,7 +57,7 @@ export const billing = defineMessages({
       stats: 'Statistik musim dan tahun',
     },
     forecastBasis:
-      'Hari 8–16 memuat prediksi pasang surut. Ombak dan anginnya berupa perkiraan musiman kecuali berlabel “Prakiraan”, jadi tidak menunjukkan hari datangnya swell.',
+      'Hari 8–16 memuat prediksi pasang surut. Ombak dan anginnya berupa estimasi musiman kecuali berlabel “Prakiraan”, jadi tidak menunjukkan hari datangnya swell.',
     choosePlan: 'Pilih paket',
     plans: { weekly: 'Mingguan', monthly: 'Bulanan', yearly: 'Tahunan' },
     periods: { weekly: 'per minggu', monthly: 'per bulan', yearly: 'per tahun' },
@@ -79,8 +77,6 @@ export const billing = defineMessages({
     manageHint: 'Ubah atau batalkan paketmu di pengaturan langganan toko aplikasi.',
     done: 'Selesai',
     unavailable: 'Langganan belum tersedia. Semua fitur paket gratis tetap berfungsi.',
-    terms: 'Ketentuan',
-    privacy: 'Kebijakan privasi',
     summary: {
       trial: 'Uji coba gratis hingga {{date}}',
       renews: 'Diperpanjang pada {{date}}',

@@ -76,7 +76,7 @@ export const common = defineMessages({
       unknown: 'Terjadi kesalahan. Silakan coba lagi.',
       offline: 'Kamu sedang offline. Coba lagi saat ada sinyal.',
       unreachable: 'Tidak bisa terhubung ke Alun. Periksa koneksimu, lalu coba lagi.',
-      timeout: 'Alun terlalu lama merespons. Coba lagi sebentar lagi.',
+      timeout: 'Alun terlalu lama merespons. Tunggu sebentar, lalu coba lagi.',
       rateLimited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
       invalidRequest:
         'Alun tidak bisa menerima permintaan itu. Periksa pembaruan aplikasi, lalu coba lagi.',
@@ -86,7 +86,7 @@ export const common = defineMessages({
       tokenRejected: 'Kamu telah keluar dari akun. Masuk lagi untuk melanjutkan.',
       accountChanged: 'Akun berganti sebelum proses selesai. Silakan coba lagi.',
       accountDeleted: 'Akun ini sudah dihapus.',
-      concurrentUpdate: 'Akunmu sedang diubah di perangkat lain. Coba lagi sebentar lagi.',
+      concurrentUpdate: 'Akunmu sedang diubah di perangkat lain. Tunggu sebentar, lalu coba lagi.',
       consentRequired: 'Izinkan pencadangan di Data Kamu untuk menyimpan sesi ke akunmu.',
       entitlementUnverified: 'Kami sedang memeriksa langgananmu. Ini akan disinkronkan setelahnya.',
       proRequired:

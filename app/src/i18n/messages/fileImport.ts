@@ -74,7 +74,7 @@ export const fileImport = defineMessages({
       truncated: 'File ini tidak lengkap karena terpotong. Ekspor atau unduh lagi.',
       corrupt: 'File ini rusak. Ekspor lagi dari aplikasi jammu.',
       noTimes:
-        'Lintasan ini tidak memuat waktu, jadi ombak tidak bisa dihitung. Ekspor aktivitas yang direkam, bukan rute.',
+        'Jejak ini tidak memuat waktu, jadi ombak tidak bisa dihitung. Ekspor aktivitas yang direkam, bukan rute.',
       noPositions: 'File ini tidak memuat posisi GPS. Rekam sesimu dengan GPS menyala.',
       tooLarge: `File ini lebih besar dari ${MAX_SIZE_MB} MB. Ekspor satu sesi saja, atau pakai format FIT yang lebih kecil.`,
       tooLong: `Rekaman ini lebih dari ${MAX_DURATION_H} jam. Potong menjadi satu sesi, lalu ekspor lagi.`,

@@ -56,6 +56,7 @@ export const forecast = defineMessages({
     unlisted: {
       title: 'This spot isn’t listed',
       message: 'There’s no forecast for it. Find a spot nearby on the map.',
+      action: 'Open the map',
     },
     days: {
       label: 'Forecast days',
@@ -132,7 +133,7 @@ export const forecast = defineMessages({
     windCondition: { glassy: 'Tenang', offshore: 'Offshore', cross: 'Samping', onshore: 'Onshore' },
     tideTrend: { rising: 'Naik', falling: 'Turun', slack: 'Tetap' },
     dataSource: {
-      climatology: 'Perkiraan musiman',
+      climatology: 'Estimasi musiman',
       forecast: 'Prakiraan',
       measured: 'Terukur',
       sample: 'Data contoh',
@@ -155,13 +156,14 @@ export const forecast = defineMessages({
     },
     offline: 'Kamu sedang offline. Ini prakiraan yang tersimpan di ponselmu.',
     missing: {
-      offlineTitle: 'Tidak ada prakiraan offline',
+      offlineTitle: 'Tidak ada prakiraan saat offline',
       title: 'Belum ada prakiraan untuk spot ini',
       message: 'Prakiraan diperbarui tiap beberapa jam. Cek lagi nanti.',
     },
     unlisted: {
       title: 'Spot ini tidak terdaftar',
       message: 'Tidak ada prakiraan untuknya. Cari spot terdekat di peta.',
+      action: 'Buka peta',
     },
     days: {
       label: 'Hari prakiraan',
@@ -172,7 +174,7 @@ export const forecast = defineMessages({
     locked: {
       title: 'Hari {{first}}–{{last}} tersedia di Pro',
       message:
-        'Rencanakan lebih jauh dengan pasang surut, ombak, dan angin per jam. Jika prakiraan belum menjangkaunya, ombak dan angin berupa perkiraan musiman.',
+        'Rencanakan lebih jauh dengan pasang surut, ombak, dan angin per jam. Jika prakiraan belum menjangkaunya, ombak dan angin berupa estimasi musiman.',
       action: 'Lihat paket Pro',
     },
     tideCard: {
@@ -199,7 +201,7 @@ export const forecast = defineMessages({
       title: 'Tentang prakiraan ini',
       sourceTitle: 'Dasar data',
       source:
-        'Jam berlabel “Prakiraan” memakai data swell dan angin untuk hari itu. “Perkiraan musiman” (~) adalah kondisi yang biasa pada tanggal dan jam itu: hari datangnya swell tidak diketahui, jadi perhatikan kisarannya.',
+        'Jam berlabel “Prakiraan” memakai data swell dan angin untuk hari itu. “Estimasi musiman” (~) adalah kondisi yang biasa pada tanggal dan jam itu: hari datangnya swell tidak diketahui, jadi perhatikan kisarannya.',
       heightTitle: 'Tinggi ombak',
       height:
         'Rata-rata sepertiga ombak tertinggi yang mencapai spot, dihitung dari swell di laut lepas. Set dan muka ombak bisa jauh lebih besar. Panah menunjukkan arah gerak swell atau angin.',

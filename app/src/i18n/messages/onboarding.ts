@@ -29,6 +29,12 @@ export const onboarding = defineMessages({
       action: 'Sign in',
       skip: 'Continue without an account',
     },
+    signedIn: {
+      title: 'You’re signed in',
+      text: 'Your favourites, settings and rated sessions sync to your account.',
+      detail: 'You can manage your account from Profile.',
+      action: 'Get started',
+    },
   },
   id: {
     progress: 'Langkah {{number}} dari {{total}}',
@@ -57,6 +63,12 @@ export const onboarding = defineMessages({
         'Prakiraan dan penghitung ombak berfungsi tanpa akun. Kamu bisa masuk nanti lewat Profil.',
       action: 'Masuk',
       skip: 'Lanjut tanpa akun',
+    },
+    signedIn: {
+      title: 'Kamu sudah masuk',
+      text: 'Favorit, pengaturan, dan sesi yang kamu nilai disinkronkan ke akunmu.',
+      detail: 'Kamu bisa mengelola akunmu lewat Profil.',
+      action: 'Mulai sekarang',
     },
   },
 });

@@ -86,19 +86,19 @@ export const sessionOverview = defineMessages({
     spot: {
       change: 'Ganti spot',
       title: 'Di mana kamu berselancar?',
-      search: 'Cari nama atau wilayah',
+      search: 'Cari spot atau daerah',
       current: 'Saat ini',
       clear: 'Spotku tidak ada di daftar',
       noMatch: 'Spot tidak ditemukan',
-      noMatchHint: 'Periksa ejaannya, atau coba nama wilayah seperti Lombok.',
+      noMatchHint: 'Periksa ejaannya, atau coba nama daerah seperti Lombok.',
     },
     deletion: {
       action: 'Hapus sesi',
       title: 'Hapus sesi ini?',
       guestMessage:
-        'Ombak, lintasan, bintang, dan catatannya akan dihapus dari ponsel ini. Tindakan ini tidak bisa dibatalkan.',
+        'Ombak, jejak GPS, bintang, dan catatannya akan dihapus dari ponsel ini. Tindakan ini tidak bisa dibatalkan.',
       accountMessage:
-        'Ombak, lintasan, bintang, dan catatannya akan dihapus dari ponsel ini dan akunmu. Tindakan ini tidak bisa dibatalkan.',
+        'Ombak, jejak GPS, bintang, dan catatannya akan dihapus dari ponsel ini dan akunmu. Tindakan ini tidak bisa dibatalkan.',
       confirm: 'Hapus',
     },
   },

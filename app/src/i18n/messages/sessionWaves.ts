@@ -86,8 +86,8 @@ export const sessionWaves = defineMessages({
         message: 'Data ombak sesi ini tidak bisa dibaca. Totalnya tetap ada.',
       },
       erased: {
-        title: 'Lintasan GPS sudah dihapus',
-        message: 'Kamu menghapus lintasan ini. Waktu, jarak, dan kecepatan tiap ombak tetap ada.',
+        title: 'Jejak GPS sudah dihapus',
+        message: 'Kamu menghapus jejak ini. Waktu, jarak, dan kecepatan tiap ombak tetap ada.',
       },
       noWaves: {
         title: 'Tidak ada ombak terhitung',
@@ -108,7 +108,7 @@ export const sessionWaves = defineMessages({
         transport: 'Sepertinya perahu atau motor',
         paddling: 'Sepertinya mendayung',
         gpsError: 'Sepertinya gangguan GPS',
-        removedByUser: 'Kamu keluarkan',
+        removedByUser: 'Kamu tandai bukan ombak',
       },
     },
     insights: {

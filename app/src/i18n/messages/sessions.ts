@@ -64,7 +64,7 @@ export const sessions = defineMessages({
   id: {
     ...sessionOverview.id,
     ...sessionWaves.id,
-    noSpot: 'Spot tak dikenal',
+    noSpot: 'Spot tidak dikenal',
     waveUnit_one: 'ombak',
     waveUnit_other: 'ombak',
     longestRide: 'Terlama {{duration}}',
@@ -98,7 +98,7 @@ export const sessions = defineMessages({
         message: 'Tersimpan di ponsel ini. Kami akan mencadangkannya saat kamu online.',
       },
       consentRequired: {
-        label: 'Pencadangan mati',
+        label: 'Pencadangan nonaktif',
         action: 'Buka Data Kamu',
         message: 'Izinkan pencadangan di Data Kamu untuk menyimpan sesi ini ke akunmu.',
       },

@@ -31,11 +31,7 @@ export const signIn = defineMessages({
       hidePassword: 'Hide password',
       code: `${SIGN_IN_CODE_LENGTH}-digit code`,
     },
-    legal: {
-      notice: 'By continuing, you agree to these:',
-      terms: 'Terms of Use',
-      privacy: 'Privacy Policy',
-    },
+    legalNotice: 'By continuing, you agree to these:',
     password: {
       forgot: 'Forgot password?',
       signUpDescription: 'It’s free. We’ll email you a link to verify your address.',
@@ -129,11 +125,7 @@ export const signIn = defineMessages({
       hidePassword: 'Sembunyikan kata sandi',
       code: `Kode ${SIGN_IN_CODE_LENGTH} digit`,
     },
-    legal: {
-      notice: 'Dengan melanjutkan, kamu menyetujui:',
-      terms: 'Ketentuan Penggunaan',
-      privacy: 'Kebijakan Privasi',
-    },
+    legalNotice: 'Dengan melanjutkan, kamu menyetujui:',
     password: {
       forgot: 'Lupa kata sandi?',
       signUpDescription: 'Gratis. Kami akan mengirim tautan untuk memverifikasi emailmu.',

@@ -70,9 +70,9 @@ export const waterTemperature = defineMessages({
     title: 'Suhu air',
     now: 'Saat ini',
     basis: {
-      climatology: 'Perkiraan musiman: suhu laut yang biasa di sini pada {{date}}.',
+      climatology: 'Estimasi musiman: suhu laut yang biasa di sini pada {{date}}.',
       measured: 'Diukur di dekat spot ini pada {{time}}.',
-      corrected: 'Perkiraan musiman, dikoreksi dengan pengukuran di sekitar sini pada {{time}}.',
+      corrected: 'Estimasi musiman, dikoreksi dengan pengukuran di sekitar sini pada {{time}}.',
       sample: 'Berdasarkan data contoh dari {{time}}, bukan pengukuran sungguhan.',
     },
     missing: {

@@ -18,13 +18,14 @@ import { space } from '@/theme';
 import { OnboardingArtwork } from './OnboardingArtwork';
 
 const STEPS = ['location', 'health', 'watch', 'account'] as const;
-type Step = (typeof STEPS)[number];
+type Step = (typeof STEPS)[number] | 'signedIn';
 
 const STEP_ICONS: Record<Step, GlyphName> = {
   location: 'map-marker-radius',
   health: 'heart-pulse',
   watch: 'watch',
   account: 'cloud-check',
+  signedIn: 'account-check',
 };
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
@@ -35,7 +36,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const watch = useWatchStatus();
   const { userId } = useAccount();
   const updatePreferences = useUpdateDevicePreferences();
-  const step = STEPS[stepIndex] ?? 'account';
+  const listedStep = STEPS[stepIndex] ?? 'account';
+  const step = listedStep === 'account' && userId !== null ? 'signedIn' : listedStep;
 
   const showNextStep = (): void => setStepIndex((current) => Math.max(current, stepIndex + 1));
   const finishOnboarding = (opensSignIn: boolean): void => {
@@ -48,11 +50,14 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
     location: () => location.requestPermission().then(showNextStep),
     health: () => health.requestPermission().then(showNextStep),
     watch: showNextStep,
-    account: () => finishOnboarding(userId === null),
+    account: () => finishOnboarding(true),
+    signedIn: () => finishOnboarding(false),
   };
 
   return (
     <ScreenLayout
+      // Each step starts scrolled to its top.
+      key={step}
       header={
         <View style={styles.header}>
           <BrandMark />
@@ -74,7 +79,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
               onPress={() => finishOnboarding(false)}
             />
           ) : (
-            <PillButton variant="plain" label={t('skip')} onPress={showNextStep} />
+            step !== 'signedIn' && (
+              <PillButton variant="plain" label={t('skip')} onPress={showNextStep} />
+            )
           )}
         </>
       }

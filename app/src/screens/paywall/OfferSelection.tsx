@@ -57,8 +57,23 @@ export function OfferSelection(): ReactElement {
       </>
     );
 
+  const terms = (
+    <>
+      <Typography variant="small" color="textSecondary">
+        {t('renewalTerms')}
+      </Typography>
+      <PillButton
+        variant="secondary"
+        label={t('restore')}
+        isDisabled={purchase.isPending}
+        isLoading={purchase.isPending && isRestore}
+        onPress={() => startAction('restore')}
+      />
+    </>
+  );
+
   return (
-    <PaywallLayout footer={footer}>
+    <PaywallLayout terms={terms} footer={footer}>
       {offers.isPending && <Spinner />}
       <ErrorBanner error={offers.error} onRetry={offers.refetch} />
       {offers.data && (
@@ -73,16 +88,6 @@ export function OfferSelection(): ReactElement {
           ))}
         </View>
       )}
-      <Typography variant="small" color="textSecondary">
-        {t('renewalTerms')}
-      </Typography>
-      <PillButton
-        variant="secondary"
-        label={t('restore')}
-        isDisabled={purchase.isPending}
-        isLoading={purchase.isPending && isRestore}
-        onPress={() => startAction('restore')}
-      />
     </PaywallLayout>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
-import { MessageView } from '@/components/MessageView';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { Typography } from '@/components/Typography';
 import { usePlanSummary } from '@/hooks/billing/usePlanSummary';
@@ -19,15 +20,16 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   if (plan === 'pro') {
     return (
       <PaywallLayout footer={<PillButton label={t('done')} onPress={navigation.goBack} />}>
-        <MessageView
-          icon="check-decagram-outline"
-          title={t('active')}
-          message={summary ?? undefined}
-        >
-          <Typography variant="small" color="textSecondary" isCentered>
-            {t('manageHint')}
-          </Typography>
-        </MessageView>
+        <ListGroup>
+          <ListRow
+            icon="check-decagram-outline"
+            title={t('active')}
+            subtitle={summary ?? undefined}
+          />
+        </ListGroup>
+        <Typography variant="small" color="textSecondary">
+          {t('manageHint')}
+        </Typography>
       </PaywallLayout>
     );
   }

@@ -32,9 +32,6 @@ export function ProBenefits(): ReactElement {
           <Typography style={styles.text}>{text}</Typography>
         </View>
       ))}
-      <Typography variant="small" color="textSecondary">
-        {t('forecastBasis')}
-      </Typography>
     </LinearGradient>
   );
 }

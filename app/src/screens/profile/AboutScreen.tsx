@@ -27,7 +27,7 @@ const ATTRIBUTIONS = [
 ] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
-  const { t } = useTranslation(['profile', 'common', 'billing']);
+  const { t } = useTranslation(['profile', 'common', 'legal']);
   const { contactEmail } = useServices().operator;
   const { showError } = useNotices();
   return (
@@ -47,7 +47,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         {(['privacy', 'terms'] as const).map((document) => (
           <ListRow
             key={document}
-            title={t(`billing:${document}`)}
+            title={t(`legal:${document}.title`)}
             onPress={() => navigation.navigate('Legal', { document })}
           />
         ))}

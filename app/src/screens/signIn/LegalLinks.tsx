@@ -9,16 +9,16 @@ import { LinkRow } from './LinkRow';
 const DOCUMENTS = ['terms', 'privacy'] as const;
 
 export function LegalLinks(): ReactElement {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'legal']);
   const navigation = useNavigation();
   return (
     <View style={styles.container}>
       <Typography variant="small" color="textSecondary" isCentered>
-        {t('legal.notice')}
+        {t('legalNotice')}
       </Typography>
       <LinkRow
         links={DOCUMENTS.map((document) => ({
-          label: t(`legal.${document}`),
+          label: t(`legal:${document}.title`),
           onPress: () => navigation.navigate('Legal', { document }),
         }))}
       />

@@ -6,7 +6,7 @@ import { Panel } from '@/components/Panel';
 import { Readout } from '@/components/Readout';
 import { Typography } from '@/components/Typography';
 import { useFormat } from '@/hooks/useFormat';
-import { radii, sizes, space } from '@/theme';
+import { radii, space } from '@/theme';
 import { activityColors, sessionSizes } from '@/theme/sessions';
 
 type Props = {
@@ -42,7 +42,7 @@ export function ActivityPanel({
         <View key={activity} accessible testID={`activity-${activity}`} style={styles.row}>
           <View style={[styles.swatch, { backgroundColor: activityColors[activity] }]} />
           <Typography style={styles.label}>{t(`insights.activities.${activity}`)}</Typography>
-          <Typography variant="bodyStrong" isTabular>
+          <Typography variant="smallStrong" isTabular>
             {formatDuration(activityDurationsS[activity])}
           </Typography>
           <Typography variant="small" color="textSecondary" isTabular style={styles.percent}>
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   swatch: { width: legendSwatch, height: legendSwatch, borderRadius: radii.pill },
   label: { flex: 1 },
-  percent: { minWidth: sizes.touchTarget, textAlign: 'right' },
+  percent: { minWidth: space.xxl, textAlign: 'right' },
 });

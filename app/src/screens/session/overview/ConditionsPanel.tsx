@@ -32,15 +32,22 @@ export function ConditionsPanel({ session }: Props): ReactElement {
         )}
       </View>
       {measuredWaterTempC !== null && (
-        <ListRow
-          icon="thermometer-water"
-          title={t('conditions.measured')}
-          subtitle={t('conditions.measuredNote')}
-          accessory={<Readout size="small" {...formatTemperature(measuredWaterTempC, 1)} />}
-        />
+        <View>
+          <ListRow
+            icon="thermometer-water"
+            title={t('conditions.measured')}
+            accessory={<Readout size="small" {...formatTemperature(measuredWaterTempC, 1)} />}
+          />
+          <Typography variant="small" color="textSecondary" style={styles.note}>
+            {t('conditions.measuredNote')}
+          </Typography>
+        </View>
       )}
     </ListGroup>
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: space.lg } });
+const styles = StyleSheet.create({
+  summary: { padding: space.lg },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -39,6 +39,7 @@ export const RideRow = memo(function RideRow({
   const { formatDate, formatSeconds, formatDistance, formatSpeed } = useFormat();
   const { ride, rideIndex } = entry;
   const isWave = 'waveNumber' in entry;
+  const hasTrack = ride.points.length > 0;
   const title = isWave
     ? t('waves.title', { number: entry.waveNumber })
     : t(`waves.exclusionReasons.${entry.exclusionReason}`);
@@ -54,7 +55,7 @@ export const RideRow = memo(function RideRow({
     <Panel testID="ride-row" style={[listStyles.row, styles.panel]}>
       <Touchable
         aria-label={[title, time, ...measurements.map(({ text }) => text)].join(', ')}
-        accessibilityHint={t('waves.replayHint')}
+        accessibilityHint={hasTrack ? t('waves.replayHint') : undefined}
         onPress={() => navigation.navigate('WaveReplay', { sessionId, rideIndex })}
         style={styles.summary}
       >
@@ -64,7 +65,7 @@ export const RideRow = memo(function RideRow({
             <Typography variant="bodyStrong" style={styles.title}>
               {title}
             </Typography>
-            <Glyph name="play-circle-outline" color={colors.accent} />
+            {hasTrack && <Glyph name="play-circle-outline" color={colors.accent} />}
           </View>
           <View style={styles.measurements}>
             {measurements.map((measurement) => (

@@ -5,11 +5,20 @@ interface SearchTerms {
   names: string[];
   /** Each name from every word boundary onwards: "lancesright" and "right". */
   nameSuffixes: string[];
-  /** The same for the area and the region. */
+  /** The same for the area and the region, and their words in Indonesian. */
   locationSuffixes: string[];
 }
 
 const MIN_SUBSTRING_LENGTH = 3;
+/** The catalogue names its areas and regions in English. */
+const INDONESIAN_WORDS = new Map([
+  ['java', 'jawa'],
+  ['sumatra', 'sumatera'],
+  ['north', 'utara'],
+  ['east', 'timur'],
+  ['south', 'selatan'],
+  ['west', 'barat'],
+]);
 const searchTermCache = new WeakMap<Spot, SearchTerms>();
 
 function splitWords(text: string): string[] {
@@ -29,10 +38,14 @@ function getSearchTerms(spot: Spot): SearchTerms {
   let terms = searchTermCache.get(spot);
   if (terms === undefined) {
     const names = [spot.name, ...spot.aliases];
+    const locations = [spot.area, spot.region];
+    const translations = locations
+      .flatMap(splitWords)
+      .flatMap((word) => INDONESIAN_WORDS.get(word) ?? []);
     terms = {
       names: names.map((name) => splitWords(name).join('')),
       nameSuffixes: names.flatMap(listSuffixes),
-      locationSuffixes: [spot.area, spot.region].flatMap(listSuffixes),
+      locationSuffixes: [...locations.flatMap(listSuffixes), ...translations],
     };
     searchTermCache.set(spot, terms);
   }

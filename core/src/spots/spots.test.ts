@@ -67,6 +67,15 @@ describe('searchSpots', () => {
     );
   });
 
+  it.each([
+    ['jawa timur', 'East Java'],
+    ['bali barat', 'West Bali'],
+  ])('finds an area by its Indonesian name "%s"', (query, expectedArea) => {
+    expect(searchSpots(BUNDLED_SPOTS, query)).toEqual(
+      BUNDLED_SPOTS.filter(({ area }) => area === expectedArea),
+    );
+  });
+
   it.each(['', ' .* ', 'zzz'])('returns nothing for "%s"', (query) => {
     expect(searchSpots(BUNDLED_SPOTS, query)).toEqual([]);
   });

@@ -101,6 +101,11 @@ test('signs out everywhere, and stays signed in when that request fails', async 
   const otherApp = await createApp();
   await Promise.all([openAccount(app, account), openAccount(otherApp, account)]);
   await app.setBackendFault('unreachable');
+  await app.getButton(/^Password/).click();
+  await app.getButton('Send link').click();
+  await expect(app.page.getByRole('dialog')).toContainText('Couldn’t reach Alun');
+  await app.expectAccessible();
+  await app.getButton('Cancel').click();
   await app.getButton('Sign out everywhere').click();
   await app.getButton('Sign out').click();
   await expect(app.page.getByRole('dialog')).toContainText('Couldn’t reach Alun');
@@ -143,6 +148,20 @@ test('shows the account and signs out while Firebase Auth is stalled at launch',
   await app.page.evaluate(() => window.alunDev.runtime.services.firebase.auth.authStateReady());
   await expect.poll(readAuthUserId).toBeUndefined();
   expect(await readActiveUserId(app)).toBeNull();
+});
+
+test('reports a sign-out by a failing Firebase Auth at launch, and keeps the sessions', async ({
+  app,
+}) => {
+  const account = await createTestAccount();
+  await openAccount(app, account);
+  await app.saveSessions([{ id: 'local', startedAt: Date.now() - 1e7 }]);
+  await app.setBackendFault('refusing');
+  await app.page.reload();
+  await expect(app.getText('You’ve been signed out')).toBeVisible();
+  await app.setBackendFault(null);
+  await app.signIn(account);
+  expect(await app.readSessions()).toMatchObject([{ id: 'local' }]);
 });
 
 test('shows the account when its identity record is corrupt and storage is full', async ({

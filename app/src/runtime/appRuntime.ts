@@ -1,4 +1,4 @@
-import { getErrorReason } from '@alun/core';
+import { ApiError, getErrorReason } from '@alun/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signOut, type Auth } from 'firebase/auth';
 import type { Transport } from '@/api/apiClient';
@@ -47,9 +47,12 @@ async function createRuntime(services: AppServices): Promise<AppRuntime> {
   const queryClient = createQueryClient(manager, connectivity);
   let isInitialAuthState = true;
   onAuthStateChanged(firebase.auth, (user) => {
+    const isGuestActive = manager.activeAccount.getState().userId === null;
+    // At launch the SDK drops its user on any error response, which hides the account's sessions.
+    if (isInitialAuthState && user === null && !isGuestActive)
+      notices.showError(new ApiError('unauthenticated', 'tokenRejected', 'Auth restored no user'));
     // A restored user with the guest active means that the app was killed during a sign-out.
-    const isSignOutUnfinished =
-      isInitialAuthState && user !== null && manager.activeAccount.getState().userId === null;
+    const isSignOutUnfinished = isInitialAuthState && user !== null && isGuestActive;
     isInitialAuthState = false;
     const change = isSignOutUnfinished
       ? signOut(firebase.auth)

@@ -3,6 +3,8 @@
   border-color: currentColor;
   border-width: 1px;
   color: inherit;
+  padding: 0;
+  text-align: center;
 }
 
 /* An annotation's view decides which of its parts receive events. */

@@ -1,3 +1,4 @@
+import type { DataCategory } from '@alun/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -26,9 +27,7 @@ export type StackRoutes = {
   Watch: undefined;
   About: undefined;
   YourData: undefined;
-  DataCategory: {
-    category: 'health' | 'purchases' | 'location' | 'contactInfo' | 'userContent' | 'identifiers';
-  };
+  DataCategory: { category: DataCategory };
   DeleteAccount: undefined;
   Legal: { document: 'privacy' | 'terms' };
 };

@@ -13,12 +13,13 @@ import { SpotTitle } from './SpotTitle';
 type Props = {
   spot: Spot;
   conditions: CurrentConditions | null | undefined;
+  isLoading: boolean;
   origin: Position | null;
   onPress: (spot: Spot) => void;
 };
 
-export function SpotRow({ spot, conditions, origin, onPress }: Props): ReactElement {
-  const { t } = useTranslation('forecast');
+export function SpotRow({ spot, conditions, isLoading, origin, onPress }: Props): ReactElement {
+  const { t } = useTranslation(['forecast', 'common']);
   const { formatHeight } = useFormat();
   const rating = conditions?.rating ?? null;
   const waveSource = conditions?.hour.waveSource;
@@ -28,7 +29,7 @@ export function SpotRow({ spot, conditions, origin, onPress }: Props): ReactElem
       <View style={styles.conditions}>
         <View style={styles.reading}>
           <Typography variant="caption" style={{ color: getRatingColor(rating) }}>
-            {t(`rating.${rating ?? 'unknown'}`)}
+            {isLoading && !conditions ? t('common:loading') : t(`rating.${rating ?? 'unknown'}`)}
           </Typography>
           {conditions && <Readout {...formatHeight(conditions.hour.waveHeightM)} size="small" />}
         </View>

@@ -164,11 +164,11 @@ export const accountData = defineMessages({
         ended: 'Berakhir',
       },
     },
-    contactInfo: { guest: 'Tanpa akun, Alun tidak menyimpan alamat email atau nomor teleponmu.' },
+    contactInfo: { guest: 'Tanpa akun, Alun tidak menyimpan alamat email atau nomor HP-mu.' },
     identifiers: {
       guest: 'Tanpa akun, kamu tidak punya ID akun atau data masuk.',
       manage: 'Kelola cara masuk',
     },
-    editFavourites: 'Ubah favorit',
+    editFavourites: 'Atur favorit',
   },
 });

@@ -68,7 +68,7 @@ export const accountDataInventory = defineMessages({
       health: {
         title: 'Kesehatan',
         purpose:
-          'Sesimu menjadi dasar daftar ombak, wawasan, dan statistikmu. Alun bisa menyimpan olahraga ke aplikasi kesehatanmu, dan tidak pernah membaca isinya.',
+          'Sesimu menjadi dasar daftar ombak, analisis, dan statistikmu. Alun bisa menyimpan olahraga ke aplikasi kesehatanmu, dan tidak pernah membaca isinya.',
         contents: 'Semua sesi, ombak, dan kayuhan',
       },
       purchases: {
@@ -87,7 +87,7 @@ export const accountDataInventory = defineMessages({
         title: 'Info kontak',
         purpose:
           'Dipakai untuk masuk serta mengirim kode dan pemberitahuan keamanan. Tidak pernah untuk pemasaran.',
-        contents: 'Alamat email dan nomor teleponmu',
+        contents: 'Alamat email dan nomor HP-mu',
       },
       userContent: {
         title: 'Konten pengguna',

@@ -130,7 +130,7 @@ export const accountDataItems = defineMessages({
         'Alamatmu, status verifikasinya, dan hash alamat itu untuk melindungi kunci sandimu.',
     },
     phoneNumber: {
-      title: 'Nomor telepon',
+      title: 'Nomor HP',
       description: 'Hanya jika kamu masuk dengan kode lewat SMS.',
     },
     reviews: {
@@ -169,7 +169,7 @@ export const accountDataItems = defineMessages({
     securityRecords: {
       title: 'Perlindungan masuk',
       description:
-        'Kode masuk dan jumlah percobaan, disimpan dengan hash dari email, nomor telepon, atau alamat IP-mu.',
+        'Kode masuk dan jumlah percobaan, disimpan dengan hash dari email, nomor HP, atau alamat IP-mu.',
     },
     requestLogs: {
       title: 'Log server',

@@ -43,7 +43,7 @@ export const legalTerms = defineMessages({
       },
       safety: {
         title: 'Risiko berselancar ada padamu',
-        text: 'Prakiraan, pasang surut, dan suhu air adalah perkiraan. Jam yang ditandai sebagai perkiraan musiman menunjukkan kondisi yang lazim pada musim itu, dan bisa melewatkan alun besar atau badai. Jangan pernah mengandalkan Alun untuk navigasi atau keselamatan: periksa laut sendiri dan berselancarlah sesuai kemampuanmu.\nJumlah ombak, kecepatan, dan kayuhan berasal dari sensor jammu dan bisa keliru. Data itu bukan nasihat medis.',
+        text: 'Prakiraan, pasang surut, dan suhu air adalah perkiraan. Jam yang ditandai sebagai estimasi musiman menunjukkan kondisi yang lazim pada musim itu, dan bisa melewatkan alun besar atau badai. Jangan pernah mengandalkan Alun untuk navigasi atau keselamatan: periksa laut sendiri dan berselancarlah sesuai kemampuanmu.\nJumlah ombak, kecepatan, dan kayuhan berasal dari sensor jammu dan bisa keliru. Data itu bukan nasihat medis.',
       },
       plans: {
         title: 'Gratis dan Pro',

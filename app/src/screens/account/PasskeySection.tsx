@@ -34,7 +34,11 @@ export function PasskeySection(): ReactElement | null {
       <Typography variant="small" color="textSecondary">
         {t('passkeys.description')}
       </Typography>
-      {query.isPending && <Spinner />}
+      {query.isPending && (
+        <ListGroup>
+          <Spinner />
+        </ListGroup>
+      )}
       <ErrorBanner error={query.error} onRetry={query.refetch} />
       {passkeys.length > 0 && (
         <ListGroup>

@@ -22,7 +22,7 @@ export function NearestSpots(): ReactElement | null {
     () => (position ? sortByDistance(allSpots, position).slice(0, NEAREST_SPOT_COUNT) : []),
     [allSpots, position],
   );
-  const { conditionsBySpotId } = useSummaryConditions(spots);
+  const { conditionsBySpotId, isLoading } = useSummaryConditions(spots);
   const [nearestSpot] = spots;
   if (nearestSpot === undefined) return null;
   const hour = conditionsBySpotId.get(nearestSpot.id)?.hour;
@@ -40,6 +40,7 @@ export function NearestSpots(): ReactElement | null {
             key={spot.id}
             spot={spot}
             conditions={conditionsBySpotId.get(spot.id)}
+            isLoading={isLoading}
             origin={position}
             onPress={() => navigation.navigate('SpotForecast', { spotId: spot.id })}
           />

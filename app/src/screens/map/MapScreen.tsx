@@ -100,13 +100,14 @@ export function MapScreen(): ReactElement {
             origin={position}
             isLoading={isLoading}
             error={error}
-            onSettle={(top) => setPreviewHeight(area.height - top)}
+            onHeightChange={setPreviewHeight}
             onClose={closePreview}
           />
         ) : (
           <SpotListSheet
             {...list}
             conditionsBySpotId={conditionsBySpotId}
+            isLoading={isLoading}
             origin={position}
             snapIndex={snapIndex}
             onSnapIndexChange={setSnapIndex}

@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '@/theme';
 import { mapSizes } from '@/theme/map';
 
+export const SHEET_GRIP_HEIGHT = space.xs + 2 * space.sm;
+
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }

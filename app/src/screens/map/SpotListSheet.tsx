@@ -18,6 +18,7 @@ type Props = {
   title: string;
   spots: Spot[];
   conditionsBySpotId: ConditionsBySpotId;
+  isLoading: boolean;
   origin: Position | null;
   snapIndex: number;
   onSnapIndexChange: (snapIndex: number) => void;
@@ -36,6 +37,7 @@ export function SpotListSheet({
   title,
   spots,
   conditionsBySpotId,
+  isLoading,
   origin,
   snapIndex,
   onSnapIndexChange,
@@ -82,6 +84,7 @@ export function SpotListSheet({
             <SpotRow
               spot={item}
               conditions={conditionsBySpotId.get(item.id)}
+              isLoading={isLoading}
               origin={origin}
               onPress={onSelectSpot}
             />

@@ -12,14 +12,13 @@ import { MissingConditions, type DownloadState } from '@/components/spots/Missin
 import { RatingRow } from '@/components/spots/RatingRow';
 import { SpotTitle } from '@/components/spots/SpotTitle';
 import { space } from '@/theme';
-import { SheetFrame } from './SheetFrame';
+import { SHEET_GRIP_HEIGHT, SheetFrame } from './SheetFrame';
 
 type Props = DownloadState & {
   spot: Spot;
   conditions: CurrentConditions | null | undefined;
   origin: Position | null;
-  /** `top` is the sheet's offset in its container. */
-  onSettle: (top: number) => void;
+  onHeightChange: (height: number) => void;
   onClose: () => void;
 };
 
@@ -27,7 +26,7 @@ export function SpotPreviewSheet({
   spot,
   conditions,
   origin,
-  onSettle,
+  onHeightChange,
   onClose,
   ...downloadState
 }: Props): ReactElement {
@@ -44,9 +43,15 @@ export function SpotPreviewSheet({
     }, [onClose]),
   );
   return (
-    <SheetFrame enablePanDownToClose onChange={(_index, top) => onSettle(top)} onClose={onClose}>
+    <SheetFrame enablePanDownToClose onClose={onClose}>
       <BottomSheetScrollView>
-        <View testID="spot-preview" style={styles.preview}>
+        <View
+          testID="spot-preview"
+          onLayout={({ nativeEvent }) =>
+            onHeightChange(nativeEvent.layout.height + SHEET_GRIP_HEIGHT)
+          }
+          style={styles.preview}
+        >
           <View style={styles.header}>
             <SpotTitle spot={spot} variant="numeralSmall" origin={origin} />
             <FavouriteToggle spotId={spot.id} />

@@ -59,6 +59,8 @@ test('keeps the note on back, tab change, backgrounding and a failed save', asyn
 }) => {
   const noteField = page.getByRole('textbox', { name: 'Note' });
   const readNote = async () => (await app.readSessions())[0].note;
+  // Before the launch, since the fake clearTimeout cannot cancel a native autosave timer.
+  await page.clock.install();
   await app.launchApp();
   await app.saveSessions(createDailyRecordings(1));
   await openNewestSession(app);
@@ -90,7 +92,6 @@ test('keeps the note on back, tab change, backgrounding and a failed save', asyn
   await expect(noteField).toHaveValue('Glassy & <clean>');
 
   // With timers paused, only the backgrounding can trigger the save.
-  await page.clock.install();
   await page.clock.pauseAt(Date.now() + 600_000);
   await noteField.fill('Glassy & <clean> until nine');
   await page.evaluate(() => {

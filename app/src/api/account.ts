@@ -7,10 +7,14 @@ export async function fetchSessionPages(
   timeoutMs: number,
   handlePage: (page: ExportPage) => Promise<void>,
 ): Promise<void> {
-  let cursor: ExportPage['nextCursor'] = null;
-  do {
-    const page: ExportPage = await api.callOperation(exportSessionsContract, { cursor }, timeoutMs);
+  const fetchPage = (cursor: ExportPage['nextCursor']): Promise<ExportPage> =>
+    api.callOperation(exportSessionsContract, { cursor }, timeoutMs);
+  let page: ExportPage | null = await fetchPage(null);
+  while (page !== null) {
+    // The next page downloads while this one is handled. Its failure is raised when it is awaited.
+    const nextPage: Promise<ExportPage> | null = page.nextCursor && fetchPage(page.nextCursor);
+    nextPage?.catch(() => undefined);
     await handlePage(page);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
+    page = await nextPage;
+  }
 }

@@ -24,17 +24,31 @@ export function selectCategoryFields(
   value: unknown,
   category: DataCategory,
 ): unknown {
+  return createCategorySelector(rule, category)(value);
+}
+
+/** Resolves the rules once, because an array can hold 30,000 strokes. */
+function createCategorySelector(
+  rule: FieldRule,
+  category: DataCategory,
+): (value: unknown) => unknown {
   if (rule === null || !listRuleItems(rule).some((id) => DATA_ITEMS[id].category === category))
-    return undefined;
-  if (typeof rule === 'string' || typeof value !== 'object' || value === null) return value;
-  if (Array.isArray(value))
-    return value.map((element) => selectCategoryFields(rule, element, category));
-  return Object.fromEntries(
-    Object.entries(value)
-      .map(([name, field]) => [
-        name,
-        selectCategoryFields(rule[name] ?? rule['*'] ?? null, field, category),
-      ])
-      .filter(([, field]) => field !== undefined),
+    return () => undefined;
+  if (typeof rule === 'string') return (value) => value;
+  const selectors = new Map(
+    Object.entries(rule).map(([name, fieldRule]) => [
+      name,
+      createCategorySelector(fieldRule, category),
+    ]),
   );
+  return function selectFields(value): unknown {
+    if (typeof value !== 'object' || value === null) return value;
+    if (Array.isArray(value)) return value.map(selectFields);
+    const selected: Record<string, unknown> = {};
+    for (const [name, field] of Object.entries(value)) {
+      const selectedField = (selectors.get(name) ?? selectors.get('*'))?.(field);
+      if (selectedField !== undefined) selected[name] = selectedField;
+    }
+    return selected;
+  };
 }

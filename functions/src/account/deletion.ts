@@ -19,7 +19,11 @@ type DeletionMarker = { schemaVersion: 1 } & ({ pendingUserId: string } | { expi
 /** Every step is idempotent, so an interrupted or concurrent run is repeated safely. */
 async function finishDeletion(context: SignInContext, userId: string): Promise<void> {
   const { auth, clock, firestore } = context;
-  await firestore.recursiveDelete(getUserReference(firestore, userId));
+  // The default writer ramps up from 500 deletes a second, which suits bulk jobs, not a waiting user.
+  const writer = firestore.bulkWriter({ throttling: false });
+  await firestore
+    .recursiveDelete(getUserReference(firestore, userId), writer)
+    .finally(() => writer.close());
   for (const record of DATA_RECORDS.firestore.records.filter(({ owner }) => owner === 'field')) {
     const { docs } = await queryOwnedDocuments(firestore, record, userId).select().get();
     await Promise.all(docs.map(({ ref }) => ref.delete()));

@@ -1,5 +1,8 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+/** Higher levels take much longer and barely shrink GPX and JSON further. */
+const COMPRESSION_LEVEL = 3;
+
 /** Writes a ZIP archive entry by entry, holding only the current entry in memory. */
 export class ZipWriter {
   private readonly chunks: Uint8Array[] = [];
@@ -14,7 +17,7 @@ export class ZipWriter {
   }
 
   addEntry(path: string, text: string): void {
-    const entry = new ZipDeflate(path);
+    const entry = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
     this.zip.add(entry);
     entry.push(strToU8(text), true);
     this.flushChunks();

@@ -17,6 +17,7 @@ async function openDeletionScreen(app) {
 
 async function confirmDeletion(app) {
   await app.getButton('Delete my account').click();
+  await app.expectAccessible();
   await app.getButton('Delete for good').click();
 }
 

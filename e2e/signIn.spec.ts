@@ -32,6 +32,7 @@ test('signs up with a password, resends the link and verifies the address', asyn
   await openSignIn(app);
   await app.expectAccessible();
   await app.getButton('Create an account').click();
+  await app.expectAccessible();
   await app.getButton('Create account').click();
   await expect(app.page.getByRole('alert')).toHaveText([
     'Enter an email address like name@example.com.',
@@ -68,6 +69,7 @@ test('refuses an incorrect password, and resets it through the inbox page', asyn
   expect(await readActiveUserId(app)).toBeNull();
 
   await app.getButton('Forgot password?').click();
+  await app.expectAccessible();
   await app.getButton('Send link').click();
   await expect(app.getText(`If ${email} has an account`)).toBeVisible();
   const inbox = await app.page.context().newPage();

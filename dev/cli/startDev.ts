@@ -6,6 +6,8 @@ import { DEV_DIRECTORY } from './paths';
 import { assertPortsAvailable, assertPrerequisites } from './prerequisites';
 import { Supervisor } from './supervisor';
 
+const ROUTINE_OUTPUT = /^\s*$|^Skipping \w+ setup/;
+
 const supervisor = new Supervisor();
 
 async function isServing(url: string): Promise<boolean> {
@@ -32,7 +34,7 @@ void supervisor.runCommand(async () => {
     cwd: DEV_DIRECTORY,
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DATASET_ID: datasetId },
     // The address is printed below, once the backend can serve the app.
-    handleLine: (line) => line.includes(appUrl) || line.trim() === '' || console.log(line),
+    handleLine: (line) => line.includes(appUrl) || ROUTINE_OUTPUT.test(line) || console.log(line),
   });
   await Promise.all([
     startBackend(supervisor, { ports, ...dataDirectories }),

@@ -27,7 +27,12 @@ export const exportRecordsContract = defineContract({
   response: z.object({ records: z.array(accountRecordSchema) }),
 });
 
-const exportCursorSchema = z.object({ sessionId: idSchema, backupGeneration: z.int().min(0) });
+const exportCursorSchema = z.object({
+  sessionId: idSchema,
+  backupGeneration: z.int().min(0),
+  /** The size of the previous page, from which the next one is read in one batch. */
+  entryCount: z.int().min(1),
+});
 
 const exportPageSchema = z.object({
   sessions: z.array(z.object({ session: sessionSchema, details: packedDetailsSchema.nullable() })),

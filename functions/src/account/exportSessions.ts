@@ -54,13 +54,17 @@ async function readBatch(
 /** Sizes each batch from the mean entry so far, so few documents are read and then left out. */
 async function readPage(
   references: SyncReferences,
-  previousId: string | undefined,
+  cursor: ExportPage['nextCursor'],
 ): Promise<{ entries: PageEntry[]; hasMore: boolean }> {
   const entries: PageEntry[] = [];
   let byteCount = 0;
-  let batchSize = INITIAL_BATCH_SIZE;
+  let batchSize = Math.min(MAX_BATCH_SIZE, cursor?.entryCount ?? INITIAL_BATCH_SIZE);
   while (batchSize > 0) {
-    const batch = await readBatch(references, entries.at(-1)?.sessionId ?? previousId, batchSize);
+    const batch = await readBatch(
+      references,
+      entries.at(-1)?.sessionId ?? cursor?.sessionId,
+      batchSize,
+    );
     for (const entry of batch) {
       byteCount += Buffer.byteLength(JSON.stringify(entry));
       if (byteCount > MAX_PAGE_BYTE_COUNT && entries.length > 0) return { entries, hasMore: true };
@@ -78,7 +82,7 @@ export const exportSessions = defineOperation(
   exportSessionsContract,
   async ({ firestore }, { caller: { userId }, input: { cursor } }) => {
     const references = getSyncReferences(firestore, userId);
-    const { entries, hasMore } = await readPage(references, cursor?.sessionId);
+    const { entries, hasMore } = await readPage(references, cursor);
     // Read after the page, so a removal that shortened it is always detected.
     const [state, deletionMarker] = await firestore.getAll(
       references.state,
@@ -93,7 +97,10 @@ export const exportSessions = defineOperation(
       deletedSessionIds: entries.flatMap((entry) => (entry.isDeleted ? entry.sessionId : [])),
       unreadableRecords: entries.flatMap((entry) => entry.unreadableRecords),
       erasureCutoffs,
-      nextCursor: sessionId === undefined ? null : { sessionId, backupGeneration },
+      nextCursor:
+        sessionId === undefined
+          ? null
+          : { sessionId, backupGeneration, entryCount: entries.length },
     };
   },
 );

@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import baseConfig from '../../firebase.dev.json';
 import { DEV_PROJECT_ID, LOOPBACK_HOST, type Ports } from '../ports';
 import { ROOT_DIRECTORY } from './paths';
@@ -13,6 +14,8 @@ export interface EmulatorOptions {
   importDirectory?: string;
   exportDirectory?: string;
 }
+
+const STARTUP_GRACE_MS = 60_000;
 
 /** Matches the functions' own logs and the CLI's failures, but not per-request notices. */
 const RELEVANT_OUTPUT = /^>(?!.*verification passed)|^⚠ +functions|Error/;
@@ -63,7 +66,7 @@ export async function startEmulators(
   let isReady = false;
   const startupLines: string[] = [];
   supervisor.addCleanup(async () => isReady || console.error(startupLines.join('\n')));
-  supervisor.startService('firebase', args, {
+  const exited = supervisor.startService('firebase', args, {
     cwd: ROOT_DIRECTORY,
     env: {
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
@@ -77,6 +80,13 @@ export async function startEmulators(
       else if (RELEVANT_OUTPUT.test(line)) console.log(line);
       isReady ||= line.includes('All emulators ready');
     },
+  });
+  // The CLI cannot export its data when it is interrupted during startup, so a stop waits.
+  supervisor.addCleanup(async () => {
+    const deadline = Date.now() + STARTUP_GRACE_MS;
+    let hasExited = false;
+    while (!isReady && !hasExited && Date.now() < deadline)
+      hasExited = await Promise.race([exited.then(() => true), setTimeout(200, false)]);
   });
   await supervisor.waitUntil('the Firebase emulators', () => isReady);
   // The CLI reports readiness even when the functions fail to load.

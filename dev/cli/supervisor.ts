@@ -59,9 +59,9 @@ export class Supervisor {
       throw new Error(`"${command} ${args.join(' ')}" exited with ${exitCode ?? signal}`);
   }
 
-  /** Starts a process whose exit stops the whole command. */
-  startService(command: string, args: string[], options: ProcessOptions): void {
-    this.runProcess(command, args, options).then(
+  /** Starts a process whose exit stops the whole command. Resolves when it has exited. */
+  startService(command: string, args: string[], options: ProcessOptions): Promise<void> {
+    return this.runProcess(command, args, options).then(
       () => this.requestStop(new Error(`${command} exited unexpectedly`)),
       (error: Error) => this.requestStop(error),
     );

@@ -9,6 +9,7 @@ import {
   readInbox,
   readLatestCode,
   requireRecentSignIn,
+  stubNextResponse,
   waitUntilNextSecond,
 } from './support/signIn';
 
@@ -178,4 +179,34 @@ test('shows the account when its identity record is corrupt and storage is full'
   await app.restartApp();
   await app.openScreen('Account');
   await expect(app.getText(account.email)).toBeVisible();
+});
+
+test('stays signed in when an email change revokes the token of a pending request', async ({
+  app,
+  page,
+}) => {
+  const account = await createTestAccount();
+  const newEmail = createEmail();
+  await openAccount(app, account);
+  await app.getButton('Change email').click();
+  await getField(app, 'New email').fill(newEmail);
+  const error = {
+    status: 'UNAUTHENTICATED',
+    message: 'revoked',
+    details: { reason: 'tokenRejected' },
+  };
+  // The rejection arrives after the server has changed the address and before the phone has its new token.
+  await page.route('**/asia-southeast2/signIn', async (route) => {
+    if (route.request().postDataJSON()?.data.operation !== 'confirmEmailChange')
+      return route.fallback();
+    const response = await route.fetch();
+    await stubNextResponse(app, 'downloadChanges', { status: 401, json: { error } });
+    await app.syncAccount();
+    await route.fulfill({ response });
+  });
+  await completeCodeFlow(app, newEmail);
+  await expect(getHeading(app, 'Account')).toBeVisible();
+  await app.syncAccount();
+  await expect(app.getText(newEmail, { exact: true })).toBeVisible();
+  expect(await readActiveUserId(app)).toBe(account.userId);
 });

@@ -8,6 +8,7 @@ import { sendEmailVerification } from 'firebase/auth';
 import type { PasskeyProvider } from '@/services/passkeys/passkeyProvider';
 import { getSignedInUser, runAuthRequest, type AuthServices } from './authRequest';
 import { submitCustomToken, type AuthContext } from './signIn';
+import { tokenReplacementMutex } from './tokenReplacement';
 
 export function requestEmailVerification(context: AuthContext): Promise<void> {
   context.firebase.auth.languageCode = context.language;
@@ -36,12 +37,14 @@ export async function confirmEmailChange(
   code: string,
 ): Promise<void> {
   const { api, language } = context;
-  const { customToken } = await api.callOperation(confirmEmailChangeContract, {
-    email,
-    code,
-    language,
+  await tokenReplacementMutex.runExclusive(async () => {
+    const { customToken } = await api.callOperation(confirmEmailChangeContract, {
+      email,
+      code,
+      language,
+    });
+    await submitCustomToken(context, customToken);
   });
-  await submitCustomToken(context, customToken);
 }
 
 /** Adds nothing when the user cancels the system's prompt. */

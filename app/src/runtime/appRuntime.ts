@@ -1,9 +1,10 @@
 import { ApiError, getErrorReason } from '@alun/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { onAuthStateChanged, signOut, type Auth } from 'firebase/auth';
+import { onAuthStateChanged, signOut, type Auth, type User } from 'firebase/auth';
 import type { Transport } from '@/api/apiClient';
 import { assertOnline } from '@/api/assertOnline';
 import { createFirebaseTransport } from '@/api/firebaseTransport';
+import { tokenReplacementMutex } from '@/api/tokenReplacement';
 import type { AppServices } from '@/services/appServices';
 import { openAccountManager, type AccountManager } from './accountManager';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
@@ -16,24 +17,32 @@ export interface AppRuntime extends AccountManager {
 }
 
 /** Signs out when the server reports that the sign-in was revoked or the user deleted. */
-async function handleRejectedToken(auth: Auth, reason: string | null): Promise<void> {
+async function handleRejectedToken(
+  auth: Auth,
+  user: User | null,
+  reason: string | null,
+): Promise<void> {
+  await tokenReplacementMutex.waitForUnlock();
+  // Each sign-in creates a new User object, so a different one holds a newer token.
+  if (user === null || user !== auth.currentUser) return;
   if (reason === 'tokenRejected') await signOut(auth);
   // The user still exists while a deletion is in progress; reload() signs out once it is gone.
-  else if (reason === 'accountDeleted') await auth.currentUser?.reload();
+  else if (reason === 'accountDeleted') await user.reload();
   // The SDK times the expiry on the phone's clock, so setting that back suspends its refresh.
-  else if (reason === 'tokenExpired') await auth.currentUser?.getIdToken(true);
+  else if (reason === 'tokenExpired') await user.getIdToken(true);
 }
 
 function createTransport({ firebase: { auth, functions }, connectivity }: AppServices): Transport {
   const sendRequest = createFirebaseTransport(functions);
   return async (callable, envelope, timeoutMs) => {
     assertOnline(connectivity);
+    const requestUser = auth.authStateReady().then(() => auth.currentUser);
     try {
       return await sendRequest(callable, envelope, timeoutMs);
     } catch (error) {
-      if (auth.currentUser?.uid === envelope.expectedUserId) {
-        handleRejectedToken(auth, getErrorReason(error)).catch(() => undefined);
-      }
+      requestUser
+        .then((user) => handleRejectedToken(auth, user, getErrorReason(error)))
+        .catch(() => undefined);
       throw error;
     }
   };

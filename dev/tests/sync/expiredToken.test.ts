@@ -14,7 +14,7 @@ vi.mock('firebase/functions', () => ({
 it('forces a refresh of an ID token that has expired by the server clock only', async () => {
   const currentUser = { uid: 'user', getIdToken: vi.fn(async () => 'token') };
   const runtime = await getRuntime({
-    firebase: { auth: { currentUser }, functions: {} },
+    firebase: { auth: { currentUser, authStateReady: async () => {} }, functions: {} },
     connectivity: createStore(() => ({ isOnline: true })),
     keyValueStore: createMemoryStore(),
     clock: { getTime: () => 0 },
@@ -24,5 +24,5 @@ it('forces a refresh of an ID token that has expired by the server clock only', 
   const { api, closeScope } = runtime.activeAccount.getState();
   await expect(api.callOperation(downloadChangesContract, { cursor: null })).rejects.toThrow();
   closeScope();
-  expect(currentUser.getIdToken).toHaveBeenCalledWith(true);
+  await vi.waitFor(() => expect(currentUser.getIdToken).toHaveBeenCalledWith(true));
 });

@@ -17,7 +17,7 @@ export function classifyWind(
 ): WindCondition | null {
   if (windSpeedKmh === null || windDirDeg === null) return null;
   if (windSpeedKmh < GLASSY_BELOW_KMH) return 'glassy';
-  // windDirDeg is the bearing the wind blows from, so offshore is opposite facingDeg.
+  // windDirDeg gives the wind's origin and facingDeg points seaward, so land wind differs by 180°.
   const relativeAngleDeg = Math.abs(computeBearingDifference(facingDeg, windDirDeg));
   if (relativeAngleDeg >= OFFSHORE_MIN_ANGLE_DEG) return 'offshore';
   return relativeAngleDeg <= ONSHORE_MAX_ANGLE_DEG ? 'onshore' : 'cross';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { BaseContext } from '@alun/functions/src/shared/context';
+import type { BaseContext } from '@alun/functions/src/common/context';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseMotionCsv } from '@alun/core';
 import { createVector, type VectorInput } from '../core/test-support/createVector';
 import { readSamples } from './detection/readSamples';
-import { resolveArgumentPath, runCommand } from './shared/runCommand';
+import { resolveArgumentPath, runCommand } from './common/runCommand';
 import { runSwiftTests, SWIFT_BUILD_DIRECTORY } from './watch/swiftTests';
 
 const RECORDING_NAME_PATTERN = /\.(csv|gpx|tcx|fit)$/i;

@@ -1,6 +1,6 @@
 import { computeSessionTotals, detectRides, partitionRides, roundTo } from '@alun/core';
 import { readSamples } from './detection/readSamples';
-import { resolveArgumentPath, runCommand } from './shared/runCommand';
+import { resolveArgumentPath, runCommand } from './common/runCommand';
 
 async function summarizeFile(file: string): Promise<object> {
   const rides = detectRides(await readSamples(resolveArgumentPath(file)));

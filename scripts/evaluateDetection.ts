@@ -3,7 +3,7 @@ import path from 'node:path';
 import { evaluateStrokes } from './detection/evaluateStrokes';
 import { evaluateWaves } from './detection/evaluateWaves';
 import { readLabels } from './detection/labels';
-import { resolveArgumentPath, runCommand } from './shared/runCommand';
+import { resolveArgumentPath, runCommand } from './common/runCommand';
 
 runCommand(async () => {
   const [argument, ...extraArguments] = process.argv.slice(2);

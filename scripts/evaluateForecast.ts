@@ -3,7 +3,7 @@ import path from 'node:path';
 import { evaluateOffshore } from './forecast/evaluation/evaluateOffshore';
 import { evaluateTide } from './forecast/evaluation/evaluateTide';
 import { evaluateDailyWater, evaluateMonthlyWater } from './forecast/evaluation/evaluateWater';
-import { resolveArgumentPath, runCommand } from './shared/runCommand';
+import { resolveArgumentPath, runCommand } from './common/runCommand';
 
 const USAGE = 'Usage: npm run evaluate:forecast -- DIRECTORY';
 const EVALUATORS_BY_FILE_PREFIX = {

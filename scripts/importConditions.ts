@@ -4,7 +4,7 @@ import { writeOverrides } from '@alun/functions/src/forecast/overrides/writeOver
 import { refreshForecasts } from '@alun/functions/src/forecast/refreshForecasts';
 import { parseConditionsCsv } from './forecast/conditionsCsv';
 import { connectToProject } from './forecast/operatorContext';
-import { resolveArgumentPath, runCommand } from './shared/runCommand';
+import { resolveArgumentPath, runCommand } from './common/runCommand';
 
 const USAGE = 'Usage: npm run import-conditions -- FILE.csv [--project PROJECT_ID] [--dry-run]';
 const MAX_FILE_BYTE_COUNT = 10_000_000;

@@ -2,7 +2,7 @@ import { getHourStart, HOUR_MS } from '@alun/core';
 import { createForecastModel } from '@alun/functions/src/forecast/model/forecastModel';
 import { listBundledModelSpots } from '@alun/functions/src/spots/modelSpot';
 import { parseIsoTime } from './forecast/isoTime';
-import { runCommand } from './shared/runCommand';
+import { runCommand } from './common/runCommand';
 
 const USAGE = 'Usage: npm run -s print-forecast -- SPOT_ID START_ISO HOUR_COUNT';
 const MAX_HOUR_COUNT = 366 * 24;

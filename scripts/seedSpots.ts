@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { refreshForecasts } from '@alun/functions/src/forecast/refreshForecasts';
 import { seedSpots } from '@alun/functions/src/spots/spotStore';
 import { connectToProject } from './forecast/operatorContext';
-import { runCommand } from './shared/runCommand';
+import { runCommand } from './common/runCommand';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { project: { type: 'string' } } });

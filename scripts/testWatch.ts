@@ -1,4 +1,4 @@
-import { runCommand } from './shared/runCommand';
+import { runCommand } from './common/runCommand';
 import { runSwiftTests } from './watch/swiftTests';
 
 runCommand(async () => runSwiftTests(process.argv.slice(2)));

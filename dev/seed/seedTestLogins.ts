@@ -11,8 +11,8 @@ import {
   type Recording,
 } from '@alun/core';
 import { billingOperations } from '@alun/functions/src/billing/operations';
-import type { BaseContext } from '@alun/functions/src/shared/context';
-import { dispatchOperation } from '@alun/functions/src/shared/operation';
+import type { BaseContext } from '@alun/functions/src/common/context';
+import { dispatchOperation } from '@alun/functions/src/common/operation';
 import { syncOperations } from '@alun/functions/src/sync/operations';
 import { createApiClient } from '@/api/apiClient';
 import { createFakeStore } from '../billing/fakeStore';

@@ -6,7 +6,7 @@ import {
   type Session,
 } from '@alun/core';
 import { computePastConditions } from '@alun/functions/src/forecast/pastConditions';
-import type { BaseContext } from '@alun/functions/src/shared/context';
+import type { BaseContext } from '@alun/functions/src/common/context';
 import {
   getSyncReferences,
   parseSyncState,

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseMotionCsv, StrokeCounter, sumValues } from '@alun/core';
 import type { LabelledFile } from './labels';
-import { printTable } from '../shared/printTable';
+import { printTable } from '../common/printTable';
 
 interface LapResult {
   strokeCount: number;

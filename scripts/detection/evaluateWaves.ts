@@ -8,7 +8,7 @@ import {
 } from '@alun/core';
 import { detectBaselineRides } from './baselineDetector';
 import type { LabelledFile } from './labels';
-import { printTable } from '../shared/printTable';
+import { printTable } from '../common/printTable';
 import { readSamples } from './readSamples';
 import {
   computeDurationS,

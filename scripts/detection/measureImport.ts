@@ -2,7 +2,7 @@
 // memory belongs to this import alone.
 import { buffer } from 'node:stream/consumers';
 import { FileImportError, importRecording } from '@alun/core';
-import { runCommand } from '../shared/runCommand';
+import { runCommand } from '../common/runCommand';
 
 runCommand(async () => {
   const bytes = await buffer(process.stdin);

@@ -1,7 +1,7 @@
 import { decodeForecastHour, getMapSummaryContract, getSpotForecastsContract } from '@alun/core';
 import { forecastOperations } from '@alun/functions/src/forecast/operations';
 import { refreshForecasts } from '@alun/functions/src/forecast/refreshForecasts';
-import { dispatchOperation } from '@alun/functions/src/shared/operation';
+import { dispatchOperation } from '@alun/functions/src/common/operation';
 import { listBundledModelSpots } from '@alun/functions/src/spots/modelSpot';
 import { createApiClient } from '@/api/apiClient';
 import { createIsolatedContext } from '../support/testAccounts';

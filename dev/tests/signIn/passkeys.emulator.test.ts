@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@alun/core';
-import { getDeletionMarkerReference } from '@alun/functions/src/shared/users';
+import { getDeletionMarkerReference } from '@alun/functions/src/common/users';
 import { describe, expect, it } from 'vitest';
 import { createSignInServer, getOutcome, getTokenUserId, RELYING_PARTY } from './signInServer';
 import { createSoftwareAuthenticator } from './softwareAuthenticator';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dispatchOperation } from '@alun/functions/src/shared/operation';
+import { dispatchOperation } from '@alun/functions/src/common/operation';
 import { signInOperations } from '@alun/functions/src/signIn/operations';
 import { createIsolatedContext } from '../support/testAccounts';
 import { extractCode } from './inboxClient';

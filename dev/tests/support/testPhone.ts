@@ -1,6 +1,6 @@
 import { ApiError, BUNDLED_SPOTS } from '@alun/core';
 import { billingOperations } from '@alun/functions/src/billing/operations';
-import { dispatchOperation } from '@alun/functions/src/shared/operation';
+import { dispatchOperation } from '@alun/functions/src/common/operation';
 import { syncOperations } from '@alun/functions/src/sync/operations';
 import { onTestFinished } from 'vitest';
 import { createStore } from 'zustand/vanilla';

@@ -9,7 +9,7 @@ import {
   withdrawConsentContract,
 } from '@alun/core';
 import { billingOperations } from '@alun/functions/src/billing/operations';
-import { getDeletionMarkerReference } from '@alun/functions/src/shared/users';
+import { getDeletionMarkerReference } from '@alun/functions/src/common/users';
 import { syncOperations } from '@alun/functions/src/sync/operations';
 import { WRITE_RATE_LIMIT } from '@alun/functions/src/sync/syncTransaction';
 import { describe, expect, it } from 'vitest';

@@ -6,8 +6,8 @@ import {
   resumeAccountDeletionContract,
 } from '@alun/core';
 import { Timestamp } from 'firebase-admin/firestore';
-import { defineOperation } from '../shared/operation';
-import { getDeletionMarkerReference, getUserReference } from '../shared/users';
+import { defineOperation } from '../common/operation';
+import { getDeletionMarkerReference, getUserReference } from '../common/users';
 import type { SignInContext } from '../signIn/dependencies';
 import { removeSignInRecords } from '../signIn/expiringRecords';
 import { findUser, hasAuthErrorCode } from '../signIn/ownership';

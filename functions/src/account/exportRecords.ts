@@ -5,7 +5,7 @@ import {
   type AccountRecord,
 } from '@alun/core';
 import { Timestamp, type DocumentSnapshot, type Query } from 'firebase-admin/firestore';
-import { defineOperation } from '../shared/operation';
+import { defineOperation } from '../common/operation';
 import { getSyncReferences } from '../sync/documents';
 import { queryOwnedDocuments } from './ownedDocuments';
 

@@ -1,7 +1,7 @@
 import { ApiError, exportSessionsContract, packedDetailsSchema, type ExportPage } from '@alun/core';
 import { FieldPath, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { defineOperation } from '../shared/operation';
-import { getDeletionMarkerReference } from '../shared/users';
+import { defineOperation } from '../common/operation';
+import { getDeletionMarkerReference } from '../common/users';
 import {
   getSyncReferences,
   isTombstone,

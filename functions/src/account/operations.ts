@@ -1,4 +1,4 @@
-import type { Operation } from '../shared/operation';
+import type { Operation } from '../common/operation';
 import type { SignInContext } from '../signIn/dependencies';
 import { deleteAccount, resumeAccountDeletion } from './deletion';
 import { countAccountData, exportRecords } from './exportRecords';

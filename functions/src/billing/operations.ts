@@ -4,8 +4,8 @@ import {
   recordPurchaseContract,
   refreshEntitlementContract,
 } from '@alun/core';
-import type { BaseContext } from '../shared/context';
-import { defineOperation, type Operation } from '../shared/operation';
+import type { BaseContext } from '../common/context';
+import { defineOperation, type Operation } from '../common/operation';
 import type { BillingDependencies, VerifiedPurchase } from './dependencies';
 import {
   queryPurchases,

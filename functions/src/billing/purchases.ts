@@ -8,9 +8,9 @@ import {
   type Purchase,
 } from '@alun/core';
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import type { BaseContext } from '../shared/context';
-import type { Caller } from '../shared/operation';
-import { getUserReference, readUserForWrite } from '../shared/users';
+import type { BaseContext } from '../common/context';
+import type { Caller } from '../common/operation';
+import { getUserReference, readUserForWrite } from '../common/users';
 
 /** `purchases/{SHA-256 of subscriptionId}`. The id makes a subscription belong to one account. */
 export interface PurchaseDocument extends Purchase {

@@ -7,8 +7,8 @@ import {
   PLAN_LIMITS,
   sliceForecast,
 } from '@alun/core';
-import { defineOperation, type Operation } from '../shared/operation';
-import { readCallerPlan } from '../shared/users';
+import { defineOperation, type Operation } from '../common/operation';
+import { readCallerPlan } from '../common/users';
 import { readCatalogue } from '../spots/catalogue';
 import { readForecasts } from './forecastStore';
 import { readMapSummary } from './mapSummaryStore';

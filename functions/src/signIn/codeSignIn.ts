@@ -5,7 +5,7 @@ import {
   type CodeRecipient,
   type Language,
 } from '@alun/core';
-import { defineOperation, type Caller } from '../shared/operation';
+import { defineOperation, type Caller } from '../common/operation';
 import { consumeCode, issueCode } from './codes';
 import { rejectCodeDelivery } from './delivery';
 import type { SignInContext } from './dependencies';

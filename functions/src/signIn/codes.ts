@@ -2,7 +2,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { ApiError, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MS } from '@alun/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { checkRateLimit } from '../shared/rateLimit';
+import { checkRateLimit } from '../common/rateLimit';
 import type { SignInContext } from './dependencies';
 import {
   computeKeyedHash,

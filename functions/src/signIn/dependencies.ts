@@ -1,4 +1,4 @@
-import type { BaseContext } from '../shared/context';
+import type { BaseContext } from '../common/context';
 
 export interface MailContent {
   subject: string;

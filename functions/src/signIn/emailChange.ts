@@ -1,6 +1,6 @@
 import { ApiError, confirmEmailChangeContract, requestEmailChangeContract } from '@alun/core';
-import { defineOperation, type Caller } from '../shared/operation';
-import { getUserReference, readUserForWrite } from '../shared/users';
+import { defineOperation, type Caller } from '../common/operation';
+import { getUserReference, readUserForWrite } from '../common/users';
 import { consumeCode, issueCode } from './codes';
 import { logDeliveryFailure, rejectCodeDelivery } from './delivery';
 import type { SignInContext } from './dependencies';

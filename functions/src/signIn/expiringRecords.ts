@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@alun/core';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { checkRateLimit, type RateLimit } from '../shared/rateLimit';
+import { checkRateLimit, type RateLimit } from '../common/rateLimit';
 import type { SignInContext } from './dependencies';
 
 // These documents lie outside users/{uid}. Their ids are keyed hashes, they hold no address or

@@ -1,5 +1,5 @@
 import { getSignInOptionsContract, signOutEverywhereContract } from '@alun/core';
-import { defineOperation, type Operation } from '../shared/operation';
+import { defineOperation, type Operation } from '../common/operation';
 import { requestSignInCode, verifySignInCode } from './codeSignIn';
 import type { SignInContext } from './dependencies';
 import { confirmEmailChange, requestEmailChange } from './emailChange';

@@ -3,9 +3,9 @@ import { ApiError, computeSha256 } from '@alun/core';
 import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import type { BaseContext } from '../shared/context';
-import type { Caller } from '../shared/operation';
-import { getUserReference } from '../shared/users';
+import type { BaseContext } from '../common/context';
+import type { Caller } from '../common/operation';
+import { getUserReference } from '../common/users';
 import { getPasskeyCollection } from './passkeyDocuments';
 
 /** The email addresses that the holder of the account's passkeys and phone number has proved. */

@@ -1,7 +1,7 @@
 import { computeSha256, passkeySummarySchema, type PasskeySummary } from '@alun/core';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getUserReference } from '../shared/users';
+import { getUserReference } from '../common/users';
 
 export const passkeyDocumentSchema = passkeySummarySchema.omit({ id: true }).extend({
   schemaVersion: z.literal(1),

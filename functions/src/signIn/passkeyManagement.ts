@@ -8,8 +8,8 @@ import {
   startPasskeyRegistrationContract,
 } from '@alun/core';
 import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
-import { defineOperation } from '../shared/operation';
-import { readUserForWrite } from '../shared/users';
+import { defineOperation } from '../common/operation';
+import { readUserForWrite } from '../common/users';
 import type { SignInContext } from './dependencies';
 import {
   assertEmailVerified,

@@ -9,7 +9,7 @@ import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,
 } from '@simplewebauthn/server';
-import { defineOperation } from '../shared/operation';
+import { defineOperation } from '../common/operation';
 import type { SignInContext } from './dependencies';
 import { assertEmailVerified, assertSameUser, findUser, removeStaleCredentials } from './ownership';
 import {

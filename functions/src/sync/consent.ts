@@ -1,6 +1,6 @@
 import { ApiError, grantConsentContract, withdrawConsentContract } from '@alun/core';
-import type { BaseContext } from '../shared/context';
-import { defineOperation } from '../shared/operation';
+import type { BaseContext } from '../common/context';
+import { defineOperation } from '../common/operation';
 import { getSyncReferences, parseSyncState, type SyncReferences } from './documents';
 import { runSyncTransaction } from './syncTransaction';
 

@@ -12,8 +12,8 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import type { RateLimitCounter } from '../shared/rateLimit';
-import { getUserReference } from '../shared/users';
+import type { RateLimitCounter } from '../common/rateLimit';
+import { getUserReference } from '../common/users';
 
 /** `users/{uid}/sessions/{id}` of a stored session. */
 export interface SessionDocument extends Session {

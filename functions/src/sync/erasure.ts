@@ -1,5 +1,5 @@
 import { eraseSessionDataContract, eraseTracks, type ErasureKind } from '@alun/core';
-import { defineOperation } from '../shared/operation';
+import { defineOperation } from '../common/operation';
 import {
   clampEditTimestamp,
   issueServerTimestamp,

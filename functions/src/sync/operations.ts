@@ -1,4 +1,4 @@
-import type { Operation } from '../shared/operation';
+import type { Operation } from '../common/operation';
 import { grantConsent, withdrawConsent } from './consent';
 import { eraseSessionData } from './erasure';
 import { updateFavourites, updateSettings } from './preferences';

@@ -7,7 +7,7 @@ import {
   updateFavouritesContract,
   updateSettingsContract,
 } from '@alun/core';
-import { defineOperation } from '../shared/operation';
+import { defineOperation } from '../common/operation';
 import type { FavouritesDocument } from './documents';
 import { clampEditTimestamp, runSyncTransaction } from './syncTransaction';
 

@@ -12,8 +12,8 @@ import {
   type SyncCursor,
 } from '@alun/core';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { defineOperation } from '../shared/operation';
-import { readCallerPlan } from '../shared/users';
+import { defineOperation } from '../common/operation';
+import { readCallerPlan } from '../common/users';
 import { finishBackupRemoval } from './consent';
 import {
   getSyncReferences,

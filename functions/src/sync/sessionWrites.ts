@@ -7,7 +7,7 @@ import {
   uploadSessionContract,
   type Session,
 } from '@alun/core';
-import { defineOperation } from '../shared/operation';
+import { defineOperation } from '../common/operation';
 import {
   isTombstone,
   parseSessions,

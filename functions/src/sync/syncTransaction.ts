@@ -1,9 +1,9 @@
 import { HOUR_MS, type User } from '@alun/core';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { BaseContext } from '../shared/context';
-import type { Caller } from '../shared/operation';
-import { incrementRateLimit, type RateLimit } from '../shared/rateLimit';
-import { readUserForWrite } from '../shared/users';
+import type { BaseContext } from '../common/context';
+import type { Caller } from '../common/operation';
+import { incrementRateLimit, type RateLimit } from '../common/rateLimit';
+import { readUserForWrite } from '../common/users';
 import {
   getSyncReferences,
   parseSyncState,

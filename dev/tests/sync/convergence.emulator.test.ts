@@ -141,7 +141,7 @@ it.concurrent.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     for (const phone of phones) await syncAccount(await launchPhone(phone));
     const savedIds = new Set();
     const deletedIds = new Set();
-    const storedEdits = [];
+    const storedEdits = new Map();
 
     for (const [stepIndex, step] of fc
       .sample(stepArbitrary, { seed, numRuns: STEP_COUNT })
@@ -166,12 +166,12 @@ it.concurrent.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
       const { storage } = await launchPhone({ ...phone, entries: new Map(phone.entries) });
       for (const session of await readAllSessions(storage)) {
         savedIds.add(session.id);
-        for (const field of Object.keys(EDIT_GROUPS))
-          storedEdits.push({
-            id: session.id,
-            field,
-            timestamp: Math.min(session[field], clock.now - Math.max(0, phone.skewMs)),
-          });
+        for (const field of Object.keys(EDIT_GROUPS)) {
+          // An edit is dated when it first appears, since a fast phone keeps its future timestamp.
+          const key = `${session.id}.${field}@${session[field]}`;
+          const timestamp = Math.min(session[field], clock.now - Math.max(0, phone.skewMs));
+          if (!storedEdits.has(key)) storedEdits.set(key, { id: session.id, field, timestamp });
+        }
       }
       for (const id of savedIds) if (storage.sessions.isDeleted(id)) deletedIds.add(id);
     }
@@ -195,7 +195,7 @@ it.concurrent.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     }
     // An edit that was stored but never uploaded would be newer than the winner.
     expect(
-      storedEdits.filter(
+      [...storedEdits.values()].filter(
         ({ id, field, timestamp }) =>
           !deletedIds.has(id) && timestamp > oracle.getWinner(id, field).timestamp,
       ),

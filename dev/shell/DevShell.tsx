@@ -1,3 +1,4 @@
+import { clampValue } from '@alun/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
@@ -37,7 +38,7 @@ export function DevShell({ services, children }: Props): ReactElement {
   const runtime = useLaunch(services);
   const { width } = useWindowDimensions();
   const [isOverlayOpen, setIsOverlayOpen] = useState(false);
-  const panelCount = Math.min(2, Math.max(0, Math.floor((width - PHONE_WIDTH) / PANEL_WIDTH)));
+  const panelCount = clampValue(Math.floor((width - PHONE_WIDTH) / PANEL_WIDTH), 0, 2);
   const watchPanel = runtime && <WatchPanel runtime={runtime} />;
 
   // The overlay covers the phone, so it closes when a control changes what the phone shows.

@@ -1,6 +1,6 @@
 import { expect } from './fixtures';
 
-export const PHONE_VIEWPORTS = [
+const PHONE_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
   { width: 430, height: 932 },

@@ -1,3 +1,4 @@
+import { sumValues } from '../common';
 import { CHUNK_BYTE_COUNT } from './filePoint';
 import { FileImportError } from './importError';
 
@@ -99,7 +100,7 @@ function readByte(bytes: Uint8Array, offset: number): number {
 
 /** Concatenates `parts`, of which the first is a file header, and updates the header's data size. */
 function joinParts(parts: readonly Uint8Array[]): ArrayBuffer {
-  const file = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  const file = new Uint8Array(sumValues(parts.map((part) => part.length)));
   let offset = 0;
   for (const part of parts) {
     file.set(part, offset);

@@ -1,5 +1,5 @@
-import { computeDistanceM, findNearest, HOUR_MS } from '../common';
-import type { Spot } from '../spots';
+import { computeDistanceM, findNearest } from '../common';
+import { getHourStart, type Spot } from '../spots';
 import { countPackedStrokes } from './packedDetails';
 import type { Recording, Session, SessionSource } from './session';
 import { computeSessionTotals } from './totals';
@@ -59,5 +59,5 @@ export function getConditionsTime({
   startedAt,
   endedAt,
 }: Pick<Session, 'startedAt' | 'endedAt'>): number {
-  return Math.floor((startedAt + endedAt) / 2 / HOUR_MS) * HOUR_MS;
+  return getHourStart((startedAt + endedAt) / 2);
 }

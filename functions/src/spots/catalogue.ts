@@ -1,5 +1,10 @@
-import { createHash } from 'node:crypto';
-import { spotCatalogueSchema, spotSchema, type Spot, type SpotCatalogue } from '@alun/core';
+import {
+  computeSha256,
+  spotCatalogueSchema,
+  spotSchema,
+  type Spot,
+  type SpotCatalogue,
+} from '@alun/core';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 const VERSION_LENGTH = 16;
@@ -24,6 +29,6 @@ export function createCatalogue(
     // Parsing strips the model parameters, which phones do not use.
     spot === null ? previousSpots.filter(({ id }) => id === spotId) : spotSchema.parse(spot),
   );
-  const digest = createHash('sha256').update(JSON.stringify(spots)).digest('hex');
+  const digest = computeSha256(JSON.stringify(spots));
   return { version: digest.slice(0, VERSION_LENGTH), spots };
 }

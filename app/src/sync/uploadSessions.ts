@@ -1,7 +1,7 @@
 import { deleteSessionContract, getErrorReason, uploadSessionContract } from '@alun/core';
 import type { AccountStorage } from '@/storage/accountStorage';
 import { readQueueEntries, type QueueEntry, type QueueKind } from '@/storage/sessions/queueEntries';
-import { backsUpAllSessions, selectPhoneOnlySessions } from '@/storage/sessions/retention';
+import { isFullBackupEnabled, selectPhoneOnlySessions } from '@/storage/sessions/retention';
 import { TRANSFER_TIMEOUT_MS, type SyncContext } from './syncContext';
 
 /** After this many failures in a row the cause is the connection, not the items. */
@@ -88,7 +88,7 @@ export function uploadDeletions({ storage, api }: SyncContext): Promise<void> {
 
 /** After an upgrade, queues the sessions that the free plan kept on the phone only. */
 export async function queueRemainingSessions({ storage }: SyncContext): Promise<void> {
-  if (!backsUpAllSessions(storage) || !storage.sync.getState().hasUnqueuedSessions) return;
+  if (!isFullBackupEnabled(storage) || !storage.sync.getState().hasUnqueuedSessions) return;
   const { sessions } = storage;
   await sessions.runUpdate(async () => {
     const ids = selectPhoneOnlySessions(storage, await sessions.readSessions()).map(({ id }) => id);

@@ -7,13 +7,13 @@ const RETAINED_COUNT = PLAN_LIMITS.free.sessionCount;
 const MAX_SCANNED_COUNT = 5 * RETAINED_COUNT;
 
 /** True under Pro, and after `planExpiresAt` until the server has ruled out a renewal. */
-export function backsUpAllSessions({ userId, profile }: AccountStorage): boolean {
+export function isFullBackupEnabled({ userId, profile }: AccountStorage): boolean {
   return userId !== null && profile.getState().entitlement.plan === 'pro';
 }
 
 function appliesFreeRetention(storage: AccountStorage): boolean {
   const isPlanKnown = storage.profile.getState().isDownloaded && !hasUnrecordedPurchase(storage);
-  return storage.userId === null || (isPlanKnown && !backsUpAllSessions(storage));
+  return storage.userId === null || (isPlanKnown && !isFullBackupEnabled(storage));
 }
 
 /** Selects the sessions that are neither uploaded nor queued. */

@@ -9,7 +9,7 @@ import {
 } from '@alun/core';
 import type { Workout } from '@/services/health/healthStore';
 import { createEditTimestamp, type AccountStorage } from '../accountStorage';
-import { backsUpAllSessions, pruneSessions } from './retention';
+import { isFullBackupEnabled, pruneSessions } from './retention';
 import type { SessionRecord } from './sessionTable';
 
 export interface SaveResult {
@@ -45,7 +45,7 @@ export async function insertSession(
   const { session } = record;
   const ids = [session.id];
   if (details !== undefined) await sessions.writeRelated('sessionDetails', ids, details);
-  if (backsUpAllSessions(storage) || (userId !== null && hasReview(session))) {
+  if (isFullBackupEnabled(storage) || (userId !== null && hasReview(session))) {
     await sessions.writeRelated('pendingUpload', ids);
   } else if (userId !== null) {
     await storage.sync.updateState((state) => ({ ...state, hasUnqueuedSessions: true }));
